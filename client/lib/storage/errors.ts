@@ -1,0 +1,13 @@
+/** A write that would break a rule of the log. Its message is for the user. */
+export class WriteRefusedError extends Error {
+  override name = "WriteRefusedError";
+}
+
+/** Returns `record`, or refuses the write because another phone has deleted it meanwhile. */
+export function requireRecord<Row>(
+  record: Row | null | undefined,
+  noun: "dog" | "trail" | "walk",
+): Row {
+  if (!record) throw new WriteRefusedError(`This ${noun} has been deleted.`);
+  return record;
+}

@@ -1,0 +1,41 @@
+import { and, count, eq, gte, lt, sql } from "drizzle-orm";
+
+import type { TimeRange } from "@/lib/domain/geometry";
+import type { Database } from "@/lib/services";
+
+import { tracks, walks } from "./schema";
+
+export interface PeriodTotals {
+  trackCount: number;
+  /** This and the following figures count closed walks only. */
+  walkCount: number;
+  foundCount: number;
+  distanceM: number;
+  meanHeldPct: number | null;
+}
+
+/** Totals of the tracks laid and the walks started from `start` up to, not including, `end`. */
+export function getPeriodTotals(database: Database, { start, end }: TimeRange): PeriodTotals {
+  const [trackTotals] = database
+    .select({ trackCount: count() })
+    .from(tracks)
+    .where(and(gte(tracks.laidStart, start), lt(tracks.laidStart, end)))
+    .all();
+  const [walkTotals] = database
+    .select({
+      walkCount: count(),
+      foundCount: sql<number>`total(${walks.outcome} = 'found')`,
+      distanceM: sql<number>`total(json_extract(${walks.metrics}, '$.distanceM'))`,
+      meanHeldPct: sql<number | null>`avg(json_extract(${walks.metrics}, '$.heldPct'))`,
+    })
+    .from(walks)
+    .where(and(eq(walks.state, "closed"), gte(walks.start, start), lt(walks.start, end)))
+    .all();
+  return { ...trackTotals, ...walkTotals };
+}
+
+export function countRecords(database: Database): { trackCount: number; walkCount: number } {
+  const [{ trackCount }] = database.select({ trackCount: count() }).from(tracks).all();
+  const [{ walkCount }] = database.select({ walkCount: count() }).from(walks).all();
+  return { trackCount, walkCount };
+}
