@@ -1,0 +1,30 @@
+import type { ReactElement } from "react";
+import { type Control, type FieldPath, type FieldValues, useController } from "react-hook-form";
+
+import { TextField, type TextFieldProps } from "./TextField";
+
+interface FormTextFieldProps<Input extends FieldValues, Output> extends TextFieldProps {
+  control: Control<Input, unknown, Output>;
+  name: FieldPath<Input>;
+}
+
+export function FormTextField<Input extends FieldValues, Output>({
+  control,
+  name,
+  ...fieldProps
+}: FormTextFieldProps<Input, Output>): ReactElement {
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController({ control, name });
+  return (
+    <TextField
+      ref={ref}
+      value={value}
+      onChangeText={onChange}
+      onBlur={onBlur}
+      error={fieldState.error?.message}
+      {...fieldProps}
+    />
+  );
+}

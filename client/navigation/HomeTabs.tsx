@@ -1,0 +1,46 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { type ReactElement, useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { TabBarInsetContext } from "@/hooks/useBottomInset";
+import { DogsScreen } from "@/screens/dogs/DogsScreen";
+import { FeedScreen } from "@/screens/feed/FeedScreen";
+import { FriendsScreen } from "@/screens/friends/FriendsScreen";
+import { SettingsScreen } from "@/screens/settings/SettingsScreen";
+import { TracksScreen } from "@/screens/tracks/TracksScreen";
+
+import { TabBar } from "./TabBar";
+import type { HomeTabParams } from "./types";
+
+const Tabs = createBottomTabNavigator<HomeTabParams>();
+
+/** Stays mounted beneath every other screen, so it also hosts the app-wide listeners. */
+export function HomeTabs(): ReactElement {
+  const [tabBarInset, setTabBarInset] = useState(0);
+
+  return (
+    <TabBarInsetContext value={tabBarInset}>
+      <Tabs.Navigator
+        screenOptions={{ headerShown: false }}
+        tabBar={(props) => (
+          <View
+            style={styles.overlay}
+            onLayout={(event) => setTabBarInset(event.nativeEvent.layout.height)}
+          >
+            <TabBar {...props} />
+          </View>
+        )}
+      >
+        <Tabs.Screen name="Tracks" component={TracksScreen} />
+        <Tabs.Screen name="Dogs" component={DogsScreen} />
+        <Tabs.Screen name="Feed" component={FeedScreen} />
+        <Tabs.Screen name="Friends" component={FriendsScreen} />
+        <Tabs.Screen name="Settings" component={SettingsScreen} />
+      </Tabs.Navigator>
+    </TabBarInsetContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: { position: "absolute", left: 0, right: 0, bottom: 0 },
+});
