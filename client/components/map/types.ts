@@ -1,8 +1,19 @@
 import type { Coordinate } from "@/lib/domain/geometry";
 import type { MarkerKind, MarkerVerdict, Units, WalkEventKind } from "@/lib/domain/records";
 
-export type MapLineKind =
-  "highlight" | "trail" | "trailGap" | "otherWalk" | "walk" | "walkGap" | "outside";
+/** In drawing order. `trimmed` is the part of a recording that a trim cuts off. */
+export const MAP_LINE_KINDS = [
+  "highlight",
+  "trimmed",
+  "trail",
+  "trailGap",
+  "otherWalk",
+  "otherWalkGap",
+  "walk",
+  "walkGap",
+  "outside",
+] as const;
+export type MapLineKind = (typeof MAP_LINE_KINDS)[number];
 
 /** Every stretch of one style. Views redraw a line only when this object's identity changes. */
 export interface MapLine {
@@ -65,8 +76,10 @@ export interface MapViewProps {
   units: Units;
   /** The plain map ignores it. */
   baseLayer?: BaseLayer;
-  /** Each change of this number returns the view to `camera` after a pan or pinch. */
-  recenterCount?: number;
+  /** While true, the view stays where the user moved it and ignores `camera`. */
+  isDetached?: boolean;
+  /** Called when the user pans or pinches. */
+  onDetach?: () => void;
   isInteractive: boolean;
   /** What a screen reader says in place of the picture. */
   summary: string;

@@ -1,0 +1,38 @@
+import { type ReactElement, useState } from "react";
+
+import { ActionSheet } from "../ActionSheet";
+import { IconButton } from "../IconButton";
+import type { IconName } from "../icons/Icon";
+import type { BaseLayer } from "./types";
+import { useBaseLayer } from "./useBaseLayer";
+
+const OPTIONS: { value: BaseLayer; title: string; subtitle: string; icon: IconName }[] = [
+  { value: "standard", title: "Standard", subtitle: "Roads, paths and water", icon: "map" },
+  { value: "satellite", title: "Satellite", subtitle: "Cover and clearings", icon: "globe" },
+  { value: "plain", title: "Plain", subtitle: "A grid that needs no signal", icon: "grid" },
+];
+
+export function BaseLayerButton(): ReactElement {
+  const { baseLayer, setBaseLayer } = useBaseLayer();
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <IconButton
+        label="Map type"
+        icon="layers"
+        variant="floating"
+        onPress={() => setIsOpen(true)}
+      />
+      <ActionSheet
+        title="Map type"
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        actions={OPTIONS.map(({ value, ...row }) => ({
+          ...row,
+          ...(value === baseLayer && { title: `${row.title} (in use)`, icon: "check" }),
+          onPress: () => setBaseLayer(value),
+        }))}
+      />
+    </>
+  );
+}

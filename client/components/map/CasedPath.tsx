@@ -1,0 +1,39 @@
+import type { ReactElement } from "react";
+import { Path } from "react-native-svg";
+
+import { CASING_WIDTH, type LineStyle } from "./lineStyles";
+
+interface CasedPathProps {
+  pathData: string;
+  lineStyle: LineStyle;
+  /** The length of one point in the units of `pathData`. */
+  unitsPerPoint?: number;
+}
+
+export function CasedPath({
+  pathData,
+  lineStyle,
+  unitsPerPoint = 1,
+}: CasedPathProps): ReactElement {
+  const { color, width, casingColor, dash } = lineStyle;
+  const path = { d: pathData, fill: "none", strokeLinejoin: "round" } as const;
+  return (
+    <>
+      {casingColor && (
+        <Path
+          {...path}
+          stroke={casingColor}
+          strokeWidth={(width + CASING_WIDTH) * unitsPerPoint}
+          strokeLinecap="round"
+        />
+      )}
+      <Path
+        {...path}
+        stroke={color}
+        strokeWidth={width * unitsPerPoint}
+        strokeLinecap={dash ? "butt" : "round"}
+        strokeDasharray={dash?.map((length) => length * unitsPerPoint)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,70 @@
+import { memo, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import Svg, { Path } from "react-native-svg";
+
+import { getMapColors } from "@/constants/mapColors";
+import { SPACING } from "@/constants/theme";
+import { useTheme } from "@/contexts/ThemeContext";
+import type { Units } from "@/lib/domain/records";
+import { formatShortDistance } from "@/lib/format/units";
+
+import { AppText } from "../AppText";
+import { getGridStepM } from "./grid";
+
+interface MapScaleProps {
+  pointsPerM: number;
+  units: Units;
+  /** The distance from the bottom of the map, in points. */
+  bottom: number;
+}
+
+/** The north arrow, and a scale bar as long as a grid square. */
+export const MapScale = memo(function MapScale({
+  pointsPerM,
+  units,
+  bottom,
+}: MapScaleProps): ReactElement {
+  const { ink, casing } = getMapColors(useTheme().isDark);
+  const stepM = getGridStepM(pointsPerM, units);
+  const textStyle = { color: ink };
+  return (
+    <View aria-hidden style={[styles.scale, { bottom }]}>
+      <View style={styles.north}>
+        <AppText variant="captionStrong" allowFontScaling={false} style={textStyle}>
+          N
+        </AppText>
+        <Svg width={12} height={15}>
+          <Path d="M6 1L11 14L6 11L1 14Z" fill={casing} stroke={ink} strokeLinejoin="round" />
+          <Path d="M6 1V11L1 14Z" fill={ink} />
+        </Svg>
+      </View>
+      <View>
+        <AppText variant="captionStrong" allowFontScaling={false} style={textStyle}>
+          {formatShortDistance(stepM, units)}
+        </AppText>
+        <View
+          style={[
+            styles.bar,
+            { width: stepM * pointsPerM, borderColor: ink, backgroundColor: casing },
+          ]}
+        >
+          <View style={[styles.filledHalf, { backgroundColor: ink }]} />
+        </View>
+      </View>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  scale: {
+    position: "absolute",
+    left: SPACING.lg,
+    flexDirection: "row",
+    alignItems: "flex-end",
+    gap: SPACING.sm,
+    pointerEvents: "none",
+  },
+  north: { alignItems: "center" },
+  bar: { height: 5, marginBottom: 1, borderWidth: 1 },
+  filledHalf: { width: "50%", height: "100%" },
+});

@@ -1,0 +1,59 @@
+import { sort } from "d3-array";
+
+import type { Size } from "@/hooks/useLayoutSize";
+import type { Projection } from "@/lib/analysis/projection";
+import { MARKER_KINDS } from "@/lib/domain/records";
+
+import type { MapPin } from "./types";
+import { type ScreenPoint, toScreenPoint, type Viewport } from "./viewport";
+
+export interface PositionedPin extends ScreenPoint {
+  pin: MapPin;
+  /** Drawn as a dot, because its label would cover a more important marker's. */
+  isCollapsed: boolean;
+}
+
+/** Every pin is drawn in a box of this size, with its coordinate at the centre. */
+export const PIN_BOX: Size = { width: 64, height: 80 };
+
+const LABEL_SIZE: Size = { width: 42, height: 26 };
+
+function getImportanceRank(pin: MapPin): number {
+  return pin.type === "marker" ? MARKER_KINDS.indexOf(pin.kind) : MARKER_KINDS.length;
+}
+
+function isInView({ x, y }: ScreenPoint, size: Size): boolean {
+  const margin = PIN_BOX.height / 2;
+  return x > -margin && x < size.width + margin && y > -margin && y < size.height + margin;
+}
+
+function hasOverlap(first: ScreenPoint, second: ScreenPoint): boolean {
+  return (
+    Math.abs(first.x - second.x) < LABEL_SIZE.width &&
+    Math.abs(first.y - second.y) < LABEL_SIZE.height
+  );
+}
+
+/** The pins that are in view, in drawing order. */
+export function layOutPins(
+  pins: readonly MapPin[],
+  projection: Projection,
+  viewport: Viewport,
+  size: Size,
+): PositionedPin[] {
+  const labelPoints: ScreenPoint[] = [];
+  const positionedPins: PositionedPin[] = [];
+  for (const pin of sort(pins, getImportanceRank)) {
+    const point = toScreenPoint(projection.project(pin.coordinate), viewport);
+    if (!isInView(point, size)) continue;
+    const isMarker = pin.type === "marker";
+    const isCollapsed = isMarker && labelPoints.some((other) => hasOverlap(point, other));
+    if (isMarker && !isCollapsed) labelPoints.push(point);
+    positionedPins.push({ ...point, pin, isCollapsed });
+  }
+  return sort(
+    positionedPins,
+    ({ isCollapsed }) => Number(!isCollapsed),
+    ({ pin }) => -getImportanceRank(pin),
+  );
+}
