@@ -44,7 +44,3 @@ export function applyCorrections(
     return { ...result, effectiveVerdict, correction };
   });
 }
-
-export function countPutBacks(events: readonly WalkEvent[]): number {
-  return events.filter((event) => event.kind === "put_back").length;
-}

@@ -1,22 +1,25 @@
-import { getIntervalS } from "./motion";
-import { interpolateNumber } from "./projection";
+import { pairs, sum } from "d3-array";
+
+import { getIntervalS, STATIONARY_SPEED_MPS } from "./motion";
+import { getPlanarDistanceM } from "./projection";
 import type { Excursion } from "./types";
 import type { LocatedSample, WalkContext } from "./walkContext";
 
 const MIN_EXCURSION_LENGTH_M = 5;
 
-/**
- * Returns the walk distance at which the step between `outside` and its neighbour `inside` crosses
- * the corridor's edge. The route within a gap is unknown, so none of a gap counts as outside.
- */
-function getCrossingM(
-  outside: LocatedSample,
-  inside: LocatedSample | undefined,
-  corridorM: number,
-): number {
-  if (!inside || (inside.t > outside.t ? inside : outside).isAfterGap) return outside.distanceM;
-  const fraction = (outside.deviationM - corridorM) / (outside.deviationM - inside.deviationM);
-  return interpolateNumber(outside.distanceM, inside.distanceM, fraction);
+/** The route within a gap is unknown, and stationary drift is not walked, so neither counts. */
+function getWalkedStepM(from: LocatedSample, to: LocatedSample): number {
+  if (to.isAfterGap) return 0;
+  const isStationary = to.speedMps < STATIONARY_SPEED_MPS;
+  return isStationary ? to.distanceM - from.distanceM : getPlanarDistanceM(from, to);
+}
+
+/** The length of a step outside the corridor, given that at least one of its ends is outside. */
+function getOutsideStepM(from: LocatedSample, to: LocatedSample, corridorM: number): number {
+  const furtherM = Math.max(from.deviationM, to.deviationM);
+  const nearerM = Math.min(from.deviationM, to.deviationM);
+  const outsideShare = nearerM > corridorM ? 1 : (furtherM - corridorM) / (furtherM - nearerM);
+  return outsideShare * getWalkedStepM(from, to);
 }
 
 function describeExcursion(
@@ -28,15 +31,14 @@ function describeExcursion(
   const peak = samples
     .slice(firstIndex, lastIndex + 1)
     .reduce((furthest, sample) => (sample.deviationM > furthest.deviationM ? sample : furthest));
+  const steps = pairs(samples.slice(Math.max(firstIndex - 1, 0), lastIndex + 2));
   return {
     start: first.t,
     end: last.t,
     trailDistanceM: first.trailDistanceM,
     side: peak.driftM > 0 ? "right" : "left",
     maxDevM: peak.deviationM,
-    lengthM:
-      getCrossingM(last, samples[lastIndex + 1], corridorM) -
-      getCrossingM(first, samples[firstIndex - 1], corridorM),
+    lengthM: sum(steps, ([from, to]) => getOutsideStepM(from, to, corridorM)),
     durationS: getIntervalS(first, last),
     hasReturned: lastIndex < samples.length - 1,
     isBesideTrailGap: peak.isBesideTrailGap,

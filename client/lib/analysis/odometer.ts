@@ -3,8 +3,10 @@ import type { Fix, Point } from "@/lib/domain/geometry";
 import { getSpeedMps, STATIONARY_SPEED_MPS } from "./motion";
 import { getDistanceM } from "./projection";
 
-/** Summing shorter steps would add position noise to the distance. */
+// Summing short steps would add position noise to the distance, so a step is counted once it is as
+// long as the fix's accuracy, within these bounds.
 const MIN_STEP_M = 4;
+const MAX_STEP_M = 10;
 
 /** A larger displacement at stationary speed is slow movement, not position drift. */
 const MAX_STATIONARY_DRIFT_M = 20;
@@ -26,7 +28,7 @@ export function createOdometer(): Odometer {
     if (isStationary && stepM < MAX_STATIONARY_DRIFT_M) return totalM;
 
     totalM = Math.max(totalM, countedM + stepM);
-    if (stepM >= MIN_STEP_M) {
+    if (stepM >= Math.min(Math.max(fix.accM, MIN_STEP_M), MAX_STEP_M)) {
       countedM += stepM;
       lastCounted = fix;
     }
