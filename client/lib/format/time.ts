@@ -2,7 +2,7 @@ import type { EpochMs } from "@/lib/domain/geometry";
 import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from "@/lib/domain/time";
 
 import { formatCount } from "./labels";
-import { formatNumber } from "./units";
+import { formatNumber, formatQuantity, type Quantity } from "./units";
 
 /** Trails are aged and talked about in hours ("the 40-hour trail") up to this age. */
 const MAX_AGE_IN_HOURS = 100;
@@ -51,14 +51,16 @@ export function formatDuration(durationS: number): string {
   return minutes === 0 ? `${hours}\u00A0h` : `${hours}\u00A0h ${minutes}\u00A0min`;
 }
 
+export function getAgeFigure(ageH: number): Quantity {
+  const minutes = Math.max(0, Math.round(ageH * 60));
+  if (minutes < 60) return { value: formatNumber(minutes), unit: "min" };
+  if (ageH >= MAX_AGE_IN_HOURS) return { value: formatNumber(Math.floor(ageH / 24)), unit: "days" };
+  return { value: formatNumber(ageH, ageH < MAX_FRACTIONAL_AGE_H ? 1 : 0), unit: "h" };
+}
+
 /** "35 min", "2.5 h", "20 h" or "12 days". */
 export function formatAge(ageH: number): string {
-  const minutes = Math.max(0, Math.round(ageH * 60));
-  if (minutes < 60) return `${minutes}\u00A0min`;
-  if (ageH < MAX_AGE_IN_HOURS) {
-    return `${formatNumber(ageH, ageH < MAX_FRACTIONAL_AGE_H ? 1 : 0)}\u00A0h`;
-  }
-  return formatCount(Math.floor(ageH / 24), "day");
+  return formatQuantity(getAgeFigure(ageH));
 }
 
 export function formatTimeAgo(t: EpochMs, now: EpochMs): string {

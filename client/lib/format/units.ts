@@ -30,7 +30,7 @@ export function formatPercent(percent: number): string {
   return `${formatNumber(percent)}%`;
 }
 
-function formatQuantity({ value, unit }: Quantity): string {
+export function formatQuantity({ value, unit }: Quantity): string {
   return `${value}\u00A0${unit}`;
 }
 
@@ -84,22 +84,43 @@ export function formatSpeed(speedMps: number, units: Units): string {
   return formatQuantity(getSpeedFigure(speedMps, units));
 }
 
+export function getWindSpeedUnit(units: Units): string {
+  return units === "km" ? "m/s" : "mph";
+}
+
+export function toWindSpeed(speedMps: number, units: Units): number {
+  return units === "km" ? speedMps : speedMps * MPH_PER_MPS;
+}
+
 export function formatWindSpeed(speedMps: number, units: Units): string {
-  return units === "km"
-    ? formatQuantity({ value: formatNumber(speedMps, 1), unit: "m/s" })
-    : formatQuantity({ value: formatNumber(speedMps * MPH_PER_MPS), unit: "mph" });
+  const value = formatNumber(toWindSpeed(speedMps, units), units === "km" ? 1 : 0);
+  return formatQuantity({ value, unit: getWindSpeedUnit(units) });
+}
+
+export function getTemperatureUnit(units: Units): string {
+  return units === "km" ? "°C" : "°F";
+}
+
+export function toTemperature(tempC: number, units: Units): number {
+  return units === "km" ? tempC : tempC * 1.8 + 32;
 }
 
 export function formatTemperature(tempC: number, units: Units): string {
-  return units === "km"
-    ? formatQuantity({ value: formatNumber(tempC), unit: "°C" })
-    : formatQuantity({ value: formatNumber(tempC * 1.8 + 32), unit: "°F" });
+  const value = formatNumber(toTemperature(tempC, units));
+  return formatQuantity({ value, unit: getTemperatureUnit(units) });
+}
+
+export function getPrecipitationUnit(units: Units): string {
+  return units === "km" ? "mm" : "in";
+}
+
+export function toPrecipitation(precipMm: number, units: Units): number {
+  return units === "km" ? precipMm : precipMm / MILLIMETRES_PER_INCH;
 }
 
 export function formatPrecipitation(precipMm: number, units: Units): string {
-  return units === "km"
-    ? formatQuantity({ value: formatNumber(precipMm, 1), unit: "mm" })
-    : formatQuantity({ value: formatNumber(precipMm / MILLIMETRES_PER_INCH, 2), unit: "in" });
+  const value = formatNumber(toPrecipitation(precipMm, units), units === "km" ? 1 : 2);
+  return formatQuantity({ value, unit: getPrecipitationUnit(units) });
 }
 
 export function getVolumeUnit(units: Units): string {

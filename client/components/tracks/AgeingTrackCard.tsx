@@ -1,0 +1,88 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/AppText";
+import { Badge } from "@/components/Badge";
+import { Button } from "@/components/Button";
+import { MapThumbnail } from "@/components/map/MapThumbnail";
+import { Touchable } from "@/components/Touchable";
+import { RADIUS, SPACING } from "@/constants/theme";
+import { FixedTheme, useTheme } from "@/contexts/ThemeContext";
+import { useUnits } from "@/hooks/useUnits";
+import type { EpochMs } from "@/lib/domain/geometry";
+import { TRACK_TYPE_LABELS } from "@/lib/format/labels";
+import { formatAge, formatShortDate } from "@/lib/format/time";
+import { formatDistance } from "@/lib/format/units";
+import type { TrackListItem } from "@/lib/storage/trackLists";
+import { getTrackAgeH } from "@/lib/tracks/ageing";
+
+import { CountdownBar } from "./CountdownBar";
+
+interface AgeingTrackCardProps {
+  track: TrackListItem;
+  now: EpochMs;
+  width: number;
+}
+
+export function AgeingTrackCard({ track, now, width }: AgeingTrackCardProps): ReactElement {
+  const { colors } = useTheme();
+  const navigation = useNavigation();
+  const units = useUnits();
+  const age = `${formatAge(getTrackAgeH(track, now))} old`;
+  const details = [
+    TRACK_TYPE_LABELS[track.type],
+    track.hidden ? "Hidden" : formatDistance(track.lengthM, units),
+  ].join(" · ");
+  const laidFor = track.dogName ? ` for ${track.dogName}` : "";
+
+  return (
+    <View style={[styles.card, { width, backgroundColor: colors.surface }]}>
+      <Touchable
+        aria-label={`${track.name}, ${details}, ${age}`}
+        onPress={() => navigation.navigate("TrackDetail", { trackId: track.id })}
+      >
+        <MapThumbnail trackOutline={track.hidden ? null : track.outline} style={styles.map} />
+        <View style={styles.age}>
+          <FixedTheme scheme="dark">
+            <Badge label={age} icon="clock" />
+          </FixedTheme>
+        </View>
+        <AppText variant="heading" numberOfLines={1} style={styles.name}>
+          {track.name}
+        </AppText>
+      </Touchable>
+      <View style={styles.body}>
+        <View style={styles.row}>
+          <View style={styles.details}>
+            <AppText variant="small" color="textSecondary" numberOfLines={1}>
+              {details}
+            </AppText>
+            <AppText variant="small" color="textSecondary" numberOfLines={1}>
+              Laid {formatShortDate(track.laidStart)}
+              {laidFor}
+            </AppText>
+          </View>
+          <Button
+            label="Start"
+            accessibilityLabel={`Start ${track.name}`}
+            icon="play"
+            size="small"
+            onPress={() => navigation.navigate("WalkSetup", { trackId: track.id })}
+          />
+        </View>
+        <CountdownBar track={track} now={now} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { borderRadius: RADIUS.card, overflow: "hidden" },
+  map: { alignSelf: "stretch", height: 124, borderRadius: 0 },
+  age: { position: "absolute", top: SPACING.md, left: SPACING.md },
+  name: { marginTop: SPACING.md, marginHorizontal: SPACING.lg },
+  body: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+  row: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
+  details: { flex: 1 },
+});

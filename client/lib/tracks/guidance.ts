@@ -1,0 +1,34 @@
+import { getBearingDeg, getDistanceM, wrapDegrees } from "@/lib/analysis/projection";
+import type { Coordinate, Fix } from "@/lib/domain/geometry";
+
+/** Closer than this, GPS error turns the arrow at random. */
+const MIN_ARRIVAL_RADIUS_M = 5;
+const MAX_ARRIVAL_RADIUS_M = 15;
+
+export interface Guidance {
+  distanceM: number;
+  /** Clockwise from north. */
+  bearingDeg: number;
+  /** Clockwise from the top of the phone; equal to the bearing when there is no compass. */
+  arrowDeg: number;
+  hasArrived: boolean;
+}
+
+export function getGuidance(
+  position: Fix,
+  target: Coordinate,
+  headingDeg: number | null,
+): Guidance {
+  const distanceM = getDistanceM(position, target);
+  const bearingDeg = getBearingDeg(position, target);
+  const arrivalRadiusM = Math.min(
+    MAX_ARRIVAL_RADIUS_M,
+    Math.max(MIN_ARRIVAL_RADIUS_M, position.accM),
+  );
+  return {
+    distanceM,
+    bearingDeg,
+    arrowDeg: wrapDegrees(bearingDeg - (headingDeg ?? 0)),
+    hasArrived: distanceM <= arrivalRadiusM,
+  };
+}
