@@ -1,0 +1,5 @@
+from spoorline.schemas import Schema
+
+
+class PhotoUploadResult(Schema):
+    photo_url: str
