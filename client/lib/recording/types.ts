@@ -1,24 +1,12 @@
-import type { EpochMs } from "@/lib/domain/geometry";
-import type { TrackType, Units } from "@/lib/domain/records";
+import type { EpochMs, Fix } from "@/lib/domain/geometry";
+import type { Marker, Units, WalkEvent } from "@/lib/domain/records";
+import type { TrackFormValues } from "@/lib/forms/trackForm";
+import type { LayTargets } from "@/lib/templates/templates";
 
-/** What the live checklist counts towards. A null target is not listed. */
-export interface LayTargets {
-  lengthM: number | null;
-  cornerCount: number | null;
-  woundBedCount: number | null;
-}
-
-export interface LaySettings {
+export interface LaySettings extends TrackFormValues {
   kind: "lay";
-  name: string;
-  type: TrackType;
-  bloodMl: number | null;
-  dogId: string | null;
-  targetAgeH: number | null;
   templateId: string | null;
   targets: LayTargets | null;
-  startNote: string | null;
-  notes: string | null;
   hidden: boolean;
 }
 
@@ -38,7 +26,7 @@ export interface WalkSettings {
 
 export type RecordingSettings = LaySettings | WalkSettings;
 
-export type StopReason = "user" | "auto_end" | "time_limit";
+type StopReason = "user" | "auto_end" | "time_limit";
 
 /** Where a recording was cut. Fixes after `t` are not part of it. */
 export interface RecordingStop {
@@ -56,4 +44,12 @@ export interface Recording<Settings extends RecordingSettings = RecordingSetting
   /** The last distance that was spoken. */
   announcedM: number;
   revealedAt: EpochMs | null;
+}
+
+/** A recording with everything that it has collected. */
+export interface RecordingData {
+  recording: Recording;
+  fixes: readonly Fix[];
+  markers: readonly Marker[];
+  events: readonly WalkEvent[];
 }

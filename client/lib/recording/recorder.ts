@@ -1,0 +1,249 @@
+import type { Fix } from "@/lib/domain/geometry";
+import { UserFacingError } from "@/lib/errors";
+import type { Services } from "@/lib/services";
+import { getActiveUserId } from "@/lib/storage/activeUser";
+import { type AccountDatabase, openDatabase, runInTransaction } from "@/lib/storage/database";
+import { updateDog } from "@/lib/storage/dogs";
+import { clearRecording, readRecording, upsertRecording } from "@/lib/storage/recordingQueries";
+
+import { Alerts } from "./alerts";
+import { type FinishedLay, finishLay } from "./finishLay";
+import { finishWalk } from "./finishWalk";
+import { LocationControl } from "./locationControl";
+import { announceDistance, applyAutomaticStop, recordReveal } from "./rules";
+import { RecordingSession } from "./session";
+import { createRecorderStore, IDLE_STATE } from "./state";
+import type { RecordingData, RecordingSettings } from "./types";
+import { clearUnseenWalkId, loadUnseenWalkId, storeUnseenWalkId } from "./unseenWalk";
+
+interface OpenAccount {
+  userId: string;
+  database: AccountDatabase;
+}
+
+/**
+ * Runs one recording at a time, from its start until it is a track or a walk. It needs no view
+ * and no timer: the location task can create it in a process that shows nothing.
+ */
+export class Recorder {
+  readonly store = createRecorderStore();
+  session: RecordingSession | null = null;
+  private account: OpenAccount | null = null;
+  private queue: Promise<unknown> = Promise.resolve();
+  /** Fixes wait here until the database has opened. */
+  private incomingFixes: Fix[] = [];
+  private hasFailed = false;
+  private readonly alerts: Alerts;
+  private readonly location: LocationControl;
+
+  constructor(private readonly services: Services) {
+    this.alerts = new Alerts(services);
+    this.location = new LocationControl(services, this.store, (fix) => {
+      void this.handleFixes([fix]);
+    });
+    services.lifecycle.onForegroundChange(() => void this.refresh());
+  }
+
+  /** Stores `fixes`, and resolves once voice and auto-end have acted on them. Never rejects. */
+  async handleFixes(fixes: readonly Fix[]): Promise<void> {
+    this.incomingFixes = this.incomingFixes.concat(fixes);
+    await this.runUnattended(async () => {
+      if (!this.account) await this.loadAccount();
+      const { session } = this;
+      const newFixes = this.incomingFixes.splice(0);
+      if (!session || session.recording.stop) return this.settle();
+
+      const now = this.services.clock.now();
+      const lastFix = newFixes.at(-1);
+      session.addFixes(newFixes);
+      if (lastFix) this.store.setState({ signal: { accM: lastFix.accM, receivedAt: now } });
+      if (applyAutomaticStop(session, this.alerts, now)) return this.settle();
+      announceDistance(session, this.alerts);
+    });
+    await this.alerts.waitForOutput();
+  }
+
+  /** Loads the signed-in account's recording, and stops location updates if there is none. */
+  open(): Promise<void> {
+    return this.runUnattended(async () => {
+      await this.loadAccount();
+      await this.settle();
+    });
+  }
+
+  /** Catches up with changed permissions, the time limit and failed writes. Never rejects. */
+  refresh(): Promise<void> {
+    return this.runUnattended(async () => {
+      if (this.account) await this.settle();
+    });
+  }
+
+  start(settings: RecordingSettings): Promise<void> {
+    return this.enqueue(async () => {
+      const database = (await this.loadAccount())?.database;
+      if (!database) throw new Error("Recorder.start needs an active user id, got null");
+      if (this.session) throw new UserFacingError("Finish the current recording first.");
+      const [id, start] = [database.createId(), this.services.clock.now()];
+      const recording = { id, start, settings, stop: null, announcedM: 0, revealedAt: null };
+      runInTransaction(database, () => {
+        upsertRecording(database, recording);
+        if (settings.kind === "lay") return;
+        updateDog(database, settings.dogId, { lineLengthM: settings.lineLengthM });
+      });
+      this.openSession(database, { recording, fixes: [], markers: [], events: [] });
+      await this.settle();
+    });
+  }
+
+  /** Continues an interrupted recording, or a lay that was finished too early. */
+  resume(): Promise<void> {
+    return this.enqueue(async () => {
+      const { session } = this;
+      if (!session) return;
+      const { live, signal } = this.store.getState();
+      const pausedAt = signal ? null : (live?.position ?? null);
+      if (session.recording.stop) session.update({ stop: null });
+      this.store.setState({ isInterrupted: false, pausedAt });
+      await this.settle();
+    });
+  }
+
+  /** A walk goes to review. A lay stays until `saveLay`, `resume` or `discard`. */
+  stop(): Promise<void> {
+    return this.enqueue(async () => {
+      const { session } = this;
+      if (session && !session.recording.stop) {
+        const t = Math.max(this.services.clock.now(), session.fixLog.newestTime);
+        session.update({ stop: { t, reason: "user" } });
+      }
+      await this.settle();
+    });
+  }
+
+  saveLay(lay: FinishedLay): Promise<void> {
+    return this.closeSession((database) => finishLay(database, lay, this.services.clock.now()));
+  }
+
+  discard(): Promise<void> {
+    return this.closeSession((database) =>
+      runInTransaction(database, () => clearRecording(database)),
+    );
+  }
+
+  /** For sign-out: stops location updates and leaves the recording on disk. */
+  suspend(): Promise<void> {
+    return this.enqueue(async () => {
+      this.session?.retryWrites();
+      this.account = null;
+      this.resetState();
+      await this.location.update();
+    });
+  }
+
+  dismissPause(): void {
+    this.store.setState({ pausedAt: null });
+  }
+
+  markWalkSeen(): Promise<void> {
+    this.store.setState({ unseenWalkId: null });
+    return this.runUnattended(() => clearUnseenWalkId(this.services.keyValue));
+  }
+
+  private enqueue(operation: () => Promise<void>): Promise<void> {
+    const result = this.queue.then(operation);
+    // The caller gets the rejection; the queue only waits for the operation to end.
+    this.queue = Promise.allSettled([result]);
+    return result;
+  }
+
+  /** For operations that no screen awaits. The user is alerted once per run of failures. */
+  private runUnattended(operation: () => Promise<void>): Promise<void> {
+    return this.enqueue(async () => {
+      try {
+        await operation();
+        this.hasFailed = false;
+      } catch (error) {
+        if (!this.hasFailed) this.reportWriteFailure(error);
+        this.hasFailed = true;
+      }
+    });
+  }
+
+  private reportWriteFailure(error: unknown): void {
+    console.warn("The recording could not be written and will be retried", error);
+    this.alerts.raise("write_failure");
+  }
+
+  private async loadAccount(): Promise<OpenAccount | null> {
+    const userId = await getActiveUserId(this.services.keyValue);
+    if (this.account?.userId === userId) return this.account;
+    this.account = null;
+    this.resetState();
+    if (userId === null) return null;
+
+    const database = await openDatabase(this.services, userId);
+    const unseenWalkId = await loadUnseenWalkId(this.services.keyValue, database);
+    const data = readRecording(database);
+    this.store.setState({ unseenWalkId, isInterrupted: data?.recording.stop === null });
+    if (data) this.openSession(database, data);
+    this.account = { userId, database };
+    return this.account;
+  }
+
+  private openSession(database: AccountDatabase, data: RecordingData): void {
+    const { clock } = this.services;
+    const session = new RecordingSession(data, {
+      database,
+      clock,
+      onChange: (live) => this.store.setState({ live }),
+      onWriteFailure: (error) => this.reportWriteFailure(error),
+    });
+    const unsubscribe = database.writes.subscribe(() => {
+      if (this.session === session) recordReveal(session, clock.now());
+      else unsubscribe();
+    });
+    this.session = session;
+    this.store.setState({ live: session.getLive() });
+  }
+
+  private closeSession(write: (database: AccountDatabase) => void): Promise<void> {
+    return this.enqueue(async () => {
+      if (!this.session) return;
+      write(this.session.database);
+      this.resetState();
+      await this.location.update();
+    });
+  }
+
+  private resetState(unseenWalkId: string | null = null): void {
+    this.session = null;
+    this.store.setState({ ...IDLE_STATE, unseenWalkId });
+  }
+
+  /** Brings location updates and the disk in line with the recording's state. */
+  private async settle(): Promise<void> {
+    const { session, services } = this;
+    session?.retryWrites();
+    if (session) applyAutomaticStop(session, this.alerts, services.clock.now());
+    try {
+      if (session?.recording.stop && session.recording.settings.kind === "walk") {
+        const { id, settings } = session.recording;
+        await storeUnseenWalkId(services.keyValue, id);
+        finishWalk(session.database, session.getData(), settings, services.clock.now());
+        this.resetState(id);
+      }
+    } finally {
+      // Last, because the system may end a background process once its updates stop.
+      await this.location.update();
+    }
+  }
+}
+
+const recorders = new WeakMap<Services, Recorder>();
+
+/** The location task and the screens share one recorder. */
+export function getRecorder(services: Services): Recorder {
+  const recorder = recorders.get(services) ?? new Recorder(services);
+  recorders.set(services, recorder);
+  return recorder;
+}
