@@ -1,0 +1,88 @@
+import type { Corner, Excursion, Leg, LegWind } from "@/lib/analysis/types";
+import type { TimeRange } from "@/lib/domain/geometry";
+import type { Metrics, Units, Walk, WalkEventKind } from "@/lib/domain/records";
+import { MS_PER_SECOND } from "@/lib/domain/time";
+import { formatCompassPoint, formatCount } from "@/lib/format/labels";
+import { formatDuration } from "@/lib/format/time";
+import { formatPercent, formatShortDistance } from "@/lib/format/units";
+
+export const EVENT_LABELS: Record<WalkEventKind, string> = {
+  indicated: "Dog indicated",
+  put_back: "Put back on",
+};
+
+export const LEG_WIND_LABELS: Record<LegWind, string> = {
+  head: "Head wind",
+  tail: "Tail wind",
+  cross_from_left: "Cross wind from the left",
+  cross_from_right: "Cross wind from the right",
+};
+
+/** Smaller distances are within the position error of a good fix. */
+const MIN_NAMED_DRIFT_M = 0.5;
+const MIN_NAMED_OVERSHOOT_M = 3;
+
+/** "4 m left", or "On the trail". */
+export function describeDrift(driftM: number, units: Units): string {
+  if (Math.abs(driftM) < MIN_NAMED_DRIFT_M) return "On the trail";
+  return `${formatShortDistance(Math.abs(driftM), units)} ${driftM > 0 ? "right" : "left"}`;
+}
+
+export function describeExcursion(excursion: Excursion, units: Units): string {
+  const { trailDistanceM, durationS, hasReturned, isBesideTrailGap } = excursion;
+  return [
+    `At ${formatShortDistance(trailDistanceM, units)}`,
+    formatDuration(durationS),
+    hasReturned ? "came back" : "did not come back",
+    ...(isBesideTrailGap ? ["trail not recorded here"] : []),
+  ].join(" · ");
+}
+
+export function describeLeg({ lengthM, bearingDeg, meanDriftM }: Leg, units: Units): string {
+  const course = `${formatShortDistance(lengthM, units)} ${formatCompassPoint(bearingDeg)}`;
+  if (meanDriftM === null) return `${course} · not walked`;
+  if (Math.abs(meanDriftM) < MIN_NAMED_DRIFT_M) return `${course} · no drift`;
+  return `${course} · mean drift ${describeDrift(meanDriftM, units)}`;
+}
+
+export function describeCorner({ overshootM, timeToNewLegS }: Corner, units: Units): string {
+  if (overshootM === null) return "Not reached";
+  const overshoot =
+    overshootM < MIN_NAMED_OVERSHOOT_M
+      ? "No overshoot"
+      : `Overshot ${formatShortDistance(overshootM, units)}`;
+  return timeToNewLegS === null
+    ? `${overshoot} · new leg not taken`
+    : `${overshoot} · new leg in ${formatDuration(timeToNewLegS)}`;
+}
+
+/** How the walk was scored, for the line under its figures. */
+export function describeScoring(
+  { corridorM, lineLengthM }: Pick<Walk, "corridorM" | "lineLengthM">,
+  units: Units,
+): string {
+  const line =
+    lineLengthM > 0
+      ? `On a line of ${formatShortDistance(lineLengthM, units)}`
+      : "Phone with the dog";
+  return `Corridor ${formatShortDistance(corridorM, units)} on each side · ${line}`;
+}
+
+export function describeOverlay({ heldPct, maxDevM, excursions }: Metrics, units: Units): string {
+  return (
+    `Map of the walk over the trail: ${formatPercent(heldPct)} held, ` +
+    `at most ${formatShortDistance(maxDevM, units)} off, ${formatCount(excursions, "excursion")}`
+  );
+}
+
+/** "2 min off the start and 40 s off the end". */
+export function describeTrim(trim: TimeRange, recording: TimeRange): string {
+  const cuts = [
+    { name: "start", durationMs: trim.start - recording.start },
+    { name: "end", durationMs: recording.end - trim.end },
+  ];
+  return cuts
+    .filter((cut) => cut.durationMs > 0)
+    .map((cut) => `${formatDuration(cut.durationMs / MS_PER_SECOND)} off the ${cut.name}`)
+    .join(" and ");
+}
