@@ -1,5 +1,7 @@
-/** A write that would break a rule of the log. Its message is for the user. */
-export class WriteRefusedError extends Error {
+import { UserFacingError } from "@/lib/errors";
+
+/** A write that would break a rule of the log. */
+export class WriteRefusedError extends UserFacingError {
   override name = "WriteRefusedError";
 }
 

@@ -1,6 +1,6 @@
 // Row-level access to records in their encoded form. Nothing here touches the outbox: these
 // functions serve both local edits and pulls, and run in their caller's transaction.
-import { eq } from "drizzle-orm";
+import { eq, getTableColumns } from "drizzle-orm";
 
 import type { Dog, User, WalkSummary } from "@/lib/domain/records";
 import type { Database } from "@/lib/services";
@@ -23,12 +23,12 @@ export function removeDogRow(database: Database, dogId: string): void {
 
 export function getEncodedTrack(database: Database, trackId: string): EncodedTrack | null {
   const row = database
-    .select()
+    .select({ ...getTableColumns(tracks), path: trackPaths.path, markers: trackPaths.markers })
     .from(tracks)
     .innerJoin(trackPaths, eq(trackPaths.trackId, tracks.id))
     .where(eq(tracks.id, trackId))
     .get();
-  return row ? { ...row.tracks, path: row.trackPaths.path, markers: row.trackPaths.markers } : null;
+  return row ?? null;
 }
 
 export function putTrackRow(database: Database, { path, markers, ...summary }: EncodedTrack): void {

@@ -1,4 +1,4 @@
-import { eq } from "drizzle-orm";
+import { eq, getTableColumns } from "drizzle-orm";
 
 import type { EpochMs } from "@/lib/domain/geometry";
 import { decodePath, encodePath } from "@/lib/domain/pathCodec";
@@ -23,12 +23,12 @@ export function decodeWalk({ recording, ...fields }: EncodedWalk): Walk {
 
 export function getWalk(database: Database, walkId: string): Walk | null {
   const row = database
-    .select()
+    .select({ ...getTableColumns(walks), path: walkPaths.path })
     .from(walks)
     .innerJoin(walkPaths, eq(walkPaths.walkId, walks.id))
     .where(eq(walks.id, walkId))
     .get();
-  return row ? { ...row.walks, path: decodePath(row.walkPaths.path) } : null;
+  return row ? { ...row, path: decodePath(row.path) } : null;
 }
 
 export function listWalksByStart(database: Database, start: EpochMs): WalkSummary[] {
