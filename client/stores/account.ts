@@ -7,6 +7,7 @@ import {
 } from "@/lib/account/credentials";
 import { activateAccount, deactivateAccount, eraseAccount } from "@/lib/account/localAccount";
 import { type CodeRequest, loadCodeRequest, type SignInResult } from "@/lib/account/signIn";
+import { UserFacingError } from "@/lib/errors";
 import type { Services } from "@/lib/services";
 
 import { type Session, startSession } from "./session";
@@ -28,6 +29,9 @@ export interface AccountState {
   /** Stops syncing without signing out, when the store is no longer in use. */
   dispose(): Promise<void>;
 }
+
+const DELETED_ACCOUNT_MESSAGE =
+  "This account has been deleted. Export your data from Settings if you want to keep it, then sign out.";
 
 const SIGNED_OUT: AccountPhase = { name: "signedOut", codeRequest: null };
 
@@ -62,8 +66,13 @@ export function createAccountStore(services: Services): StoreApi<AccountState> {
         await revokeQueuedTokens(services);
       },
       async signIn(result) {
+        const expiredSession = getSession();
+        // The same address with another id means that the account was deleted on another phone.
+        if (expiredSession && expiredSession.userId !== result.user.id) {
+          throw new UserFacingError(DELETED_ACCOUNT_MESSAGE);
+        }
         const credentials = await activateAccount(services, result);
-        await getSession()?.sync.stop();
+        await expiredSession?.sync.stop();
         set({ phase: { name: "signedIn", session: await startSession(services, credentials) } });
       },
       async signOut() {

@@ -25,3 +25,7 @@ export function hasDogWalks(database: Database, dogId: string): boolean {
     .get();
   return walk !== undefined || isUsedByRecording(database, dogId);
 }
+
+export function hasActiveRecording(database: Database): boolean {
+  return database.select({ id: activeRecordings.id }).from(activeRecordings).get() !== undefined;
+}

@@ -9,6 +9,7 @@ import {
   or,
   type SQL,
   sql,
+  type SQLWrapper,
 } from "drizzle-orm";
 
 import type { EpochMs } from "@/lib/domain/geometry";
@@ -29,8 +30,9 @@ export interface TrackListItem extends TrackSummary {
   dogName: string | null;
   /** Walks in review included. */
   walkCount: number;
-  /** Of the newest closed walk. */
+  /** This and the following field are of the newest closed walk. */
   lastOutcome: Outcome | null;
+  lastPutBackCount: number;
 }
 
 export interface TrackFilter {
@@ -40,6 +42,19 @@ export interface TrackFilter {
 }
 
 const isWalkOfTrack = eq(walks.trackId, tracks.id);
+
+const putBackCount = sql`(
+  select count(*) from json_each(${walks.events}) where json_extract(value, '$.kind') = 'put_back'
+)`;
+
+// Without the hint, SQLite may pick the index on state and scan every closed walk for each track.
+function selectFromLastWalk<Value>(expression: SQLWrapper): SQL<Value> {
+  return sql`(
+    select ${expression} from ${walks} indexed by walks_by_track
+    where ${isWalkOfTrack} and ${walks.state} = 'closed'
+    order by ${walks.start} desc limit 1
+  )`;
+}
 
 function selectWalksOfTrack(database: Database, condition?: SQL): SQL {
   return database
@@ -59,11 +74,8 @@ function readTrackItems(
       ...getTableColumns(tracks),
       dogName: dogs.name,
       walkCount: sql<number>`(select count(*) from ${walks} where ${isWalkOfTrack})`,
-      lastOutcome: sql<Outcome | null>`(
-        select ${walks.outcome} from ${walks} indexed by walks_by_track
-        where ${isWalkOfTrack} and ${walks.state} = 'closed'
-        order by ${walks.start} desc limit 1
-      )`,
+      lastOutcome: selectFromLastWalk<Outcome | null>(walks.outcome),
+      lastPutBackCount: sql<number>`coalesce(${selectFromLastWalk(putBackCount)}, 0)`,
     })
     .from(tracks)
     .leftJoin(dogs, eq(dogs.id, tracks.dogId))

@@ -1,6 +1,5 @@
 import { eq, or } from "drizzle-orm";
 
-import type { EpochMs } from "@/lib/domain/geometry";
 import { decodePath, encodePath } from "@/lib/domain/pathCodec";
 import type { Track, TrackSummary } from "@/lib/domain/records";
 import type { Database } from "@/lib/services";
@@ -31,10 +30,6 @@ export function getTrack(database: Database, trackId: string): Track | null {
 export function listTracksByOrigin(database: Database, originId: string): TrackSummary[] {
   const hasOrigin = or(eq(tracks.id, originId), eq(tracks.originId, originId));
   return database.select().from(tracks).where(hasOrigin).all();
-}
-
-export function listTracksByLaidStart(database: Database, laidStart: EpochMs): TrackSummary[] {
-  return database.select().from(tracks).where(eq(tracks.laidStart, laidStart)).all();
 }
 
 export function toTrackCreateEdit({ id, ...fields }: EncodedTrack): Edit {

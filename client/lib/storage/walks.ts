@@ -1,6 +1,5 @@
 import { eq, getTableColumns } from "drizzle-orm";
 
-import type { EpochMs } from "@/lib/domain/geometry";
 import { decodePath, encodePath } from "@/lib/domain/pathCodec";
 import type { Outcome, Walk, WalkSummary } from "@/lib/domain/records";
 import type { Database } from "@/lib/services";
@@ -29,10 +28,6 @@ export function getWalk(database: Database, walkId: string): Walk | null {
     .where(eq(walks.id, walkId))
     .get();
   return row ? { ...row, path: decodePath(row.path) } : null;
-}
-
-export function listWalksByStart(database: Database, start: EpochMs): WalkSummary[] {
-  return database.select().from(walks).where(eq(walks.start, start)).all();
 }
 
 function encodeRecording({ path, trim, outline, metrics }: Walk): WalkRecording {
