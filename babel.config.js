@@ -1,8 +1,1 @@
-module.exports = (api) => {
-  api.cache(true);
-  return {
-    presets: ["babel-preset-expo"],
-    // Drizzle's generated migrations import their .sql files as text.
-    plugins: [["inline-import", { extensions: [".sql"] }]],
-  };
-};
+module.exports = { presets: ["babel-preset-expo"] };
