@@ -31,7 +31,6 @@ export interface GroupStatistics extends Record<ProgressMetric, number | null> {
 }
 
 export interface DogProgress {
-  overall: GroupStatistics;
   /** `maxAgeH` is exclusive, and null for the last band. */
   byAge: { minAgeH: number; maxAgeH: number | null; statistics: GroupStatistics }[];
   byType: { type: TrackType; statistics: GroupStatistics }[];
@@ -39,13 +38,18 @@ export interface DogProgress {
   bySeason: { year: number; statistics: GroupStatistics }[];
   blind: GroupStatistics;
   known: GroupStatistics;
+  foundCount: number;
   oldestFound: ProgressWalk | null;
   longestFound: ProgressWalk | null;
 }
 
+export function isRateMetric(metric: ProgressMetric): metric is "foundPct" | "foundUnaidedPct" {
+  return metric === "foundPct" || metric === "foundUnaidedPct";
+}
+
 /** A rate is 100 or 0 for one walk, so that its mean over walks is a percentage. */
 export function getMetricValue(walk: ProgressWalk, metric: ProgressMetric): number {
-  if (metric === "heldPct" || metric === "maxDevM") return walk[metric];
+  if (!isRateMetric(metric)) return walk[metric];
   const isHelpAllowed = metric === "foundPct";
   return walk.outcome === "found" && (isHelpAllowed || walk.putBackCount === 0) ? 100 : 0;
 }
@@ -67,7 +71,6 @@ export function buildDogProgress(walks: readonly ProgressWalk[]): DogProgress {
     summarizeWalks(walks.filter(isIncluded));
   const foundWalks = walks.filter((walk) => walk.outcome === "found");
   return {
-    overall: summarizeWalks(walks),
     byAge: range(AGE_BAND_THRESHOLDS_H.length + 1).map((band) => ({
       minAgeH: AGE_BAND_THRESHOLDS_H[band - 1] ?? 0,
       maxAgeH: AGE_BAND_THRESHOLDS_H[band] ?? null,
@@ -82,6 +85,7 @@ export function buildDogProgress(walks: readonly ProgressWalk[]): DogProgress {
       .sort((left, right) => right.year - left.year),
     blind: summarizeWhere((walk) => walk.isBlind),
     known: summarizeWhere((walk) => !walk.isBlind),
+    foundCount: foundWalks.length,
     oldestFound: greatest(foundWalks, (walk) => walk.ageH) ?? null,
     longestFound: greatest(foundWalks, (walk) => walk.trackLengthM) ?? null,
   };

@@ -15,6 +15,9 @@ export interface ProgressPoint {
 }
 
 export interface ProgressSeries {
+  walkCount: number;
+  /** Over all walks; null without any. */
+  mean: number | null;
   /** One per walk. In a long history, one per `walksPerPoint` consecutive walks, as their mean. */
   points: ProgressPoint[];
   walksPerPoint: number;
@@ -41,6 +44,8 @@ export function buildProgressSeries(
   const endIndices = range(walks.length, 0, -walksPerPoint).reverse();
   const comparedCount = Math.min(Math.floor(walks.length / 2), TREND_WINDOW_WALK_COUNT);
   return {
+    walkCount: walks.length,
+    mean: mean(values) ?? null,
     points: endIndices.map((endIndex) => buildPoint(endIndex, walksPerPoint)),
     walksPerPoint,
     trend: endIndices

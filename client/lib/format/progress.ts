@@ -1,11 +1,15 @@
-import type { ProgressMetric } from "@/lib/analysis/progress";
-import { MIN_TREND_WALK_COUNT, type ProgressSeries } from "@/lib/analysis/progressSeries";
+import { isRateMetric, type ProgressMetric } from "@/lib/analysis/progress";
+import {
+  MIN_TREND_WALK_COUNT,
+  type ProgressSeries,
+  TREND_WINDOW_WALK_COUNT,
+} from "@/lib/analysis/progressSeries";
 import type { Units } from "@/lib/domain/records";
 
 import { formatCount } from "./labels";
 import { formatNumber, formatPercent, formatShortDistance, getShortDistanceFigure } from "./units";
 
-export const NO_VALUE = "–";
+const NO_VALUE = "–";
 
 export const METRIC_LABELS: Record<ProgressMetric, { short: string; long: string }> = {
   heldPct: { short: "Held", long: "Share of the trail held" },
@@ -34,22 +38,33 @@ export function formatAgeBand(minAgeH: number, maxAgeH: number | null): string {
   return minAgeH === 0 ? `Under ${maxAgeH}\u00A0h` : `${minAgeH}–${maxAgeH}\u00A0h`;
 }
 
-/** States the recent change, or how many walks it takes to show one. */
+/** States the recent change, or the mean while there are too few walks to compare. */
 export function describeProgress(
-  { change, trend }: ProgressSeries,
-  walkCount: number,
+  { change, mean, walkCount }: ProgressSeries,
   metric: ProgressMetric,
   units: Units,
 ): string {
-  if (change) {
-    const [recent, previous] = [change.recent, change.previous].map((value) =>
-      formatMetric(value, metric, units),
-    );
-    const direction = change.recent > change.previous ? "up from" : "down from";
-    const comparison = recent === previous ? "the same as" : `${direction} ${previous}`;
-    return `${recent} over the last ${change.walkCount} walks, ${comparison} in the ${change.walkCount} before.`;
+  if (!change) {
+    const figure = `${formatMetric(mean, metric, units)} in ${formatCount(walkCount, "walk")}.`;
+    if (walkCount >= MIN_TREND_WALK_COUNT) return figure;
+    return `${figure} A trend takes ${MIN_TREND_WALK_COUNT} walks.`;
   }
-  const average = trend.at(-1);
-  if (average) return `${formatMetric(average.value, metric, units)} over ${walkCount} walks.`;
-  return `${formatCount(walkCount, "walk")} so far. A trend appears from ${MIN_TREND_WALK_COUNT}.`;
+  const recent = formatMetric(change.recent, metric, units);
+  const previous = formatMetric(change.previous, metric, units);
+  const direction = change.recent > change.previous ? "up from" : "down from";
+  const comparison = recent === previous ? "the same as" : `${direction} ${previous}`;
+  const count = change.walkCount;
+  return `${recent} in the last ${count} walks, ${comparison} in the ${count} before.`;
+}
+
+/** The legend of a progress chart. */
+export function describeProgressLines(
+  { walkCount, walksPerPoint, trend }: ProgressSeries,
+  metric: ProgressMetric,
+): string {
+  const walks = formatCount(walkCount, "walk");
+  const average = `running average of up to ${TREND_WINDOW_WALK_COUNT * walksPerPoint}`;
+  if (isRateMetric(metric)) return `${walks}, as a ${average}`;
+  const points = walksPerPoint === 1 ? walks : `${walks} in groups of ${walksPerPoint}`;
+  return trend.length > 1 ? `${points} · Dashed: ${average}` : points;
 }

@@ -1,0 +1,56 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { SPACING } from "@/constants/theme";
+import type { WalkSummary } from "@/lib/domain/records";
+import { countPutBacks } from "@/lib/format/labels";
+import { formatAge, formatDate } from "@/lib/format/time";
+import { formatPercent } from "@/lib/format/units";
+
+import { AppText } from "./AppText";
+import { Card } from "./Card";
+import { OutcomeBadge } from "./OutcomeBadge";
+import { ProgressRing } from "./ProgressRing";
+
+interface WalkCardProps {
+  walk: WalkSummary;
+  /** The dog's name in a trail's history, and the trail's name in a dog's. */
+  title: string;
+}
+
+export function WalkCard({ walk, title }: WalkCardProps): ReactElement {
+  const navigation = useNavigation();
+  const { heldPct, ageH } = walk.metrics;
+  return (
+    <Card
+      onPress={() => navigation.navigate("WalkResult", { walkId: walk.id })}
+      style={styles.card}
+    >
+      <View style={styles.text}>
+        <AppText variant="bodyStrong" numberOfLines={1}>
+          {title}
+        </AppText>
+        <AppText variant="caption" color="textSecondary" style={styles.date}>
+          {formatDate(walk.start)} · at {formatAge(ageH)}
+        </AppText>
+        <OutcomeBadge outcome={walk.outcome} putBackCount={countPutBacks(walk.events)} />
+      </View>
+      <ProgressRing fraction={heldPct / 100} size={64} thickness={6}>
+        <AppText
+          variant="smallStrong"
+          allowFontScaling={false}
+          accessibilityLabel={`${formatPercent(heldPct)} held`}
+        >
+          {formatPercent(heldPct)}
+        </AppText>
+      </ProgressRing>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: "row", alignItems: "center", padding: SPACING.lg },
+  text: { flex: 1 },
+  date: { marginBottom: SPACING.sm },
+});
