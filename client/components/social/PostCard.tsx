@@ -1,0 +1,102 @@
+import { useNavigation } from "@react-navigation/native";
+import { memo, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/AppText";
+import { Badge } from "@/components/Badge";
+import { Card } from "@/components/Card";
+import { DogAvatar } from "@/components/dogs/DogAvatar";
+import { type Figure, FigureRow } from "@/components/FigureRow";
+import { MapThumbnail } from "@/components/map/MapThumbnail";
+import { OutcomeBadge } from "@/components/OutcomeBadge";
+import { RADIUS, SPACING } from "@/constants/theme";
+import { FixedTheme } from "@/contexts/ThemeContext";
+import { useHiddenCopyState } from "@/hooks/social/useHiddenCopyState";
+import { useUnits } from "@/hooks/useUnits";
+import type { EpochMs } from "@/lib/domain/geometry";
+import { TRACK_TYPE_LABELS } from "@/lib/format/labels";
+import { formatTimeAgo, getAgeFigure } from "@/lib/format/time";
+import { formatNumber, getDistanceFigure } from "@/lib/format/units";
+import type { Post } from "@/lib/social/types";
+
+interface PostCardProps {
+  post: Post;
+  isOwn: boolean;
+  now: EpochMs;
+}
+
+export const PostCard = memo(function PostCard({ post, isOwn, now }: PostCardProps): ReactElement {
+  const navigation = useNavigation();
+  const units = useUnits();
+  const isHidden = useHiddenCopyState(post.trackOriginId) !== "none" || post.isHidden;
+  const figures: Figure[] = [
+    { label: "Held", value: formatNumber(post.heldPct), unit: "%" },
+    { label: "Trail age", ...getAgeFigure(post.ageH) },
+  ];
+  // The distance walked would tell a handler where a blind trail ends.
+  if (!isHidden) figures.push({ label: "Walked", ...getDistanceFigure(post.distanceM, units) });
+
+  return (
+    <Card
+      onPress={() => navigation.navigate("PostResult", { postId: post.id })}
+      style={styles.card}
+    >
+      <View style={[styles.inset, styles.author]}>
+        <DogAvatar name={post.dogName} photoUrl={post.dogPhotoUrl} size={44} />
+        <View style={styles.fill}>
+          <AppText variant="bodyStrong" numberOfLines={1}>
+            {post.dogName}
+          </AppText>
+          <View style={styles.byline}>
+            <AppText variant="small" color="textSecondary" numberOfLines={1} style={styles.name}>
+              with {isOwn ? "you" : post.authorName}
+            </AppText>
+            <AppText variant="small" color="textSecondary" style={styles.time}>
+              · {formatTimeAgo(post.walkStart, now)}
+            </AppText>
+          </View>
+        </View>
+      </View>
+      <View>
+        <MapThumbnail
+          trackOutline={isHidden ? null : post.trackOutline}
+          walkOutline={isHidden ? null : post.walkOutline}
+          style={styles.map}
+        />
+        {isHidden && (
+          <View style={styles.mapBadge}>
+            <FixedTheme scheme="dark">
+              <Badge label="Hidden trail" icon="eye-off" />
+            </FixedTheme>
+          </View>
+        )}
+      </View>
+      <View style={[styles.inset, styles.summary]}>
+        <AppText variant="heading" numberOfLines={2}>
+          {post.trackName}
+        </AppText>
+        <View style={styles.badges}>
+          <OutcomeBadge outcome={post.outcome} putBackCount={post.putBackCount} />
+          <Badge label={TRACK_TYPE_LABELS[post.type]} icon={post.type} />
+        </View>
+      </View>
+      <View style={styles.inset}>
+        <FigureRow figures={figures} />
+      </View>
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { paddingHorizontal: SPACING.sm, paddingVertical: SPACING.lg },
+  inset: { paddingHorizontal: SPACING.sm },
+  author: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
+  fill: { flex: 1 },
+  byline: { flexDirection: "row", gap: SPACING.xs },
+  name: { flexShrink: 1 },
+  time: { flexShrink: 0 },
+  map: { height: 170, borderRadius: RADIUS.md },
+  mapBadge: { position: "absolute", top: SPACING.sm, left: SPACING.sm },
+  summary: { gap: SPACING.sm },
+  badges: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
+});

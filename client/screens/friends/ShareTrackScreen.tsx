@@ -1,0 +1,66 @@
+import type { ReactElement } from "react";
+
+import { Button } from "@/components/Button";
+import { EmptyState } from "@/components/EmptyState";
+import { RecordLoader } from "@/components/RecordLoader";
+import { Screen } from "@/components/Screen";
+import { SkeletonList } from "@/components/Skeleton";
+import { ActiveShareCodes } from "@/components/social/ActiveShareCodes";
+import { ShareCodeForm } from "@/components/social/ShareCodeForm";
+import { useTrack } from "@/hooks/data/records";
+import { useSendTrackFile } from "@/hooks/files/useSendTrackFile";
+import { useShareCodes } from "@/hooks/social/useShareCodes";
+import type { Track } from "@/lib/domain/records";
+import { getUserMessage } from "@/lib/errors";
+import { isOfflineError } from "@/lib/social/errors";
+import type { ScreenProps } from "@/navigation/types";
+
+interface ShareOptionsProps {
+  track: Track;
+}
+
+function ShareOptions({ track }: ShareOptionsProps): ReactElement {
+  const { query, createCode, revokeCode } = useShareCodes(track.id);
+  const sendTrackFile = useSendTrackFile();
+
+  if (query.data?.length) {
+    return (
+      <ActiveShareCodes
+        track={track}
+        shareCodes={query.data}
+        onCreate={createCode}
+        onRevoke={revokeCode}
+      />
+    );
+  }
+  if (query.isPending) return <SkeletonList heights={[112, 96, 52]} />;
+  if (query.isSuccess) return <ShareCodeForm track={track} onCreate={createCode} />;
+
+  const isOffline = isOfflineError(query.error);
+  return (
+    <EmptyState
+      icon={isOffline ? "wifi-off" : "alert-triangle"}
+      title={isOffline ? "A code needs a connection" : "A code can't be made now"}
+      message={
+        isOffline
+          ? "You can still hand the trail over as a file, by AirDrop, Quick Share or Bluetooth."
+          : getUserMessage(query.error)
+      }
+      action={{ label: "Send as file", icon: "file", onPress: () => sendTrackFile(track) }}
+    >
+      <Button label="Try again" variant="ghost" onPress={query.refetch} />
+    </EmptyState>
+  );
+}
+
+export function ShareTrackScreen({ route }: ScreenProps<"ShareTrack">): ReactElement {
+  return (
+    <RecordLoader query={useTrack(route.params.trackId)} noun="Trail">
+      {(track) => (
+        <Screen title="Share trail">
+          <ShareOptions track={track} />
+        </Screen>
+      )}
+    </RecordLoader>
+  );
+}
