@@ -2,7 +2,12 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { RecordingBanner } from "@/components/recording/RecordingBanner";
+import { useIncomingRequestCount } from "@/hooks/social/useFriendships";
+import { useSocialEvents } from "@/hooks/social/useSocialEvents";
+import { useReminders } from "@/hooks/tracks/useReminders";
 import { TabBarInsetContext } from "@/hooks/useBottomInset";
+import { useRecordingNavigation } from "@/hooks/useRecordingNavigation";
 import { DogsScreen } from "@/screens/dogs/DogsScreen";
 import { FeedScreen } from "@/screens/feed/FeedScreen";
 import { FriendsScreen } from "@/screens/friends/FriendsScreen";
@@ -11,12 +16,18 @@ import { TracksScreen } from "@/screens/tracks/TracksScreen";
 
 import { TabBar } from "./TabBar";
 import type { HomeTabParams } from "./types";
+import { useIncomingLinks } from "./useIncomingLinks";
 
 const Tabs = createBottomTabNavigator<HomeTabParams>();
 
 /** Stays mounted beneath every other screen, so it also hosts the app-wide listeners. */
 export function HomeTabs(): ReactElement {
   const [tabBarInset, setTabBarInset] = useState(0);
+  const requestCount = useIncomingRequestCount();
+  useRecordingNavigation();
+  useIncomingLinks();
+  useReminders();
+  useSocialEvents();
 
   return (
     <TabBarInsetContext value={tabBarInset}>
@@ -27,6 +38,7 @@ export function HomeTabs(): ReactElement {
             style={styles.overlay}
             onLayout={(event) => setTabBarInset(event.nativeEvent.layout.height)}
           >
+            <RecordingBanner />
             <TabBar {...props} />
           </View>
         )}
@@ -34,7 +46,11 @@ export function HomeTabs(): ReactElement {
         <Tabs.Screen name="Tracks" component={TracksScreen} />
         <Tabs.Screen name="Dogs" component={DogsScreen} />
         <Tabs.Screen name="Feed" component={FeedScreen} />
-        <Tabs.Screen name="Friends" component={FriendsScreen} />
+        <Tabs.Screen
+          name="Friends"
+          component={FriendsScreen}
+          options={{ tabBarBadge: requestCount }}
+        />
         <Tabs.Screen name="Settings" component={SettingsScreen} />
       </Tabs.Navigator>
     </TabBarInsetContext>

@@ -1,0 +1,75 @@
+import { buildDog, buildTrack, buildWalk, buildWeather } from "../../dev/fixtures/records";
+import { expect, test } from "../harness/fixtures";
+import { chooseTrackAction, openTrack } from "../steps/tracks";
+
+const HOUR_MS = 3_600_000;
+const LONG_NAME = "Behind the old sawmill, over the brook and up the north side";
+
+test("first use", async ({ phone, capture }) => {
+  await expect(phone.page.getByText("No trails yet")).toBeVisible();
+  await capture(phone, "empty");
+  await phone.page.getByRole("button", { name: "Import", exact: true }).click();
+  await expect(phone.page.getByRole("button", { name: "Import file" })).toBeVisible();
+  await capture(phone, "import-sheet");
+});
+
+test("a season", async ({ phone, capture }) => {
+  await phone.loadDemoSeason();
+  await expect(phone.page.getByText("Ageing now")).toBeVisible();
+  await capture(phone, "season");
+  await phone.page.getByRole("checkbox", { name: "Hoof track" }).click();
+  await phone.page
+    .getByRole("button", { name: /Hoof track .*walk/ })
+    .nth(2)
+    .scrollIntoViewIfNeeded();
+  await capture(phone, "season-filtered");
+});
+
+test("a walked trail", async ({ openPhone, capture }) => {
+  const dog = buildDog();
+  const track = buildTrack({
+    name: "Beech ridge",
+    laidStart: Date.now() - 30 * HOUR_MS,
+    dogId: dog.id,
+    layWeather: buildWeather(),
+    startNote: "Orange tape, fled north-east",
+    notes: "Wet moss on the second leg.",
+  });
+  const walks = [buildWalk(track, dog, { state: "review" })];
+  const phone = await openPhone({ records: { dogs: [dog], tracks: [track], walks } });
+  const { page } = phone;
+
+  await page.getByRole("checkbox", { name: "Drag trail" }).click();
+  await page.getByRole("button", { name: "Show all trails" }).scrollIntoViewIfNeeded();
+  await capture(phone, "no-match");
+  await page.getByRole("button", { name: "Show all trails" }).click();
+
+  await openTrack(page, "Beech ridge Blood trail");
+  await capture(phone, "detail");
+  await page.getByRole("heading", { name: "Walks" }).scrollIntoViewIfNeeded();
+  await capture(phone, "detail-end");
+  await chooseTrackAction(page, "Edit");
+  await page.getByLabel("Blood used").fill("1,000");
+  await page.getByRole("button", { name: "Save" }).click();
+  await expect(page.getByRole("alert")).toBeVisible();
+  await capture(phone, "edit-error");
+});
+
+test("a hidden trail with a long name", async ({ openPhone, capture }) => {
+  const dog = buildDog({ name: "Brunhilde vom Alten Forsthaus am Teich" });
+  const track = buildTrack({
+    name: LONG_NAME,
+    laidStart: Date.now() - 14 * HOUR_MS,
+    hidden: true,
+    dogId: dog.id,
+    targetAgeH: 20,
+  });
+  const phone = await openPhone({ records: { dogs: [dog], tracks: [track] } });
+  await expect(phone.page.getByText("Ageing now")).toBeVisible();
+  await capture(phone, "hidden-card");
+  await openTrack(phone.page, LONG_NAME);
+  await capture(phone, "hidden-detail");
+  await chooseTrackAction(phone.page, "Delete");
+  await expect(phone.page.getByText("Delete this trail?")).toBeVisible();
+  await capture(phone, "delete-dialog");
+});
