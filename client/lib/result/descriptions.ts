@@ -1,9 +1,11 @@
-import type { Corner, Excursion, Leg, LegWind } from "@/lib/analysis/types";
-import type { TimeRange } from "@/lib/domain/geometry";
+import { getSampleAtTime } from "@/lib/analysis/cursor";
+import { MAX_FIX_INTERVAL_MS } from "@/lib/analysis/gaps";
+import type { Corner, Excursion, Leg, LegWind, WalkSample } from "@/lib/analysis/types";
+import type { EpochMs, TimeRange } from "@/lib/domain/geometry";
 import type { Metrics, Units, Walk, WalkEventKind } from "@/lib/domain/records";
 import { MS_PER_SECOND } from "@/lib/domain/time";
 import { formatCompassPoint, formatCount } from "@/lib/format/labels";
-import { formatDuration } from "@/lib/format/time";
+import { formatClockTime, formatDuration, formatStopwatch } from "@/lib/format/time";
 import { formatPercent, formatShortDistance } from "@/lib/format/units";
 
 export const EVENT_LABELS: Record<WalkEventKind, string> = {
@@ -85,4 +87,23 @@ export function describeTrim(trim: TimeRange, recording: TimeRange): string {
     .filter((cut) => cut.durationMs > 0)
     .map((cut) => `${formatDuration(cut.durationMs / MS_PER_SECOND)} off the ${cut.name}`)
     .join(" and ");
+}
+
+/** "2:05 into the walk, at 120 m", or the clock time for a moment outside the recording. */
+export function describeMoment(t: EpochMs, samples: readonly WalkSample[], units: Units): string {
+  const sample = getSampleAtTime(samples, t);
+  if (!sample || Math.abs(sample.t - t) > MAX_FIX_INTERVAL_MS) return `At ${formatClockTime(t)}`;
+  const elapsed = formatStopwatch((t - samples[0].t) / MS_PER_SECOND);
+  return `${elapsed} into the walk, at ${formatShortDistance(sample.trailDistanceM, units)}`;
+}
+
+/** Null for a walk whose handler could see the trail from the start. */
+export function describeBlindness({
+  wasHidden,
+  revealedAt,
+  start,
+}: Pick<Walk, "wasHidden" | "revealedAt" | "start">): string | null {
+  if (!wasHidden) return null;
+  if (revealedAt === null) return "Walked blind";
+  return `Trail shown after ${formatDuration((revealedAt - start) / MS_PER_SECOND)}`;
 }

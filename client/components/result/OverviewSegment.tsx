@@ -1,0 +1,43 @@
+import type { ReactElement } from "react";
+
+import { hasUsableFixes } from "@/lib/result/recordingFaults";
+
+import { ListGroup } from "../ListGroup";
+import { ListRow } from "../ListRow";
+import { SwitchRow } from "../SwitchRow";
+import { EventList } from "./EventList";
+import { ExcursionList } from "./ExcursionList";
+import { RecordingNotices } from "./RecordingNotices";
+import type { ExcursionSelection, ResultProps } from "./types";
+import { WalkFacts } from "./WalkFacts";
+
+export function OverviewSegment(props: ResultProps & ExcursionSelection): ReactElement {
+  const { walk, analysis, editing } = props;
+  return (
+    <>
+      <RecordingNotices {...props} />
+      {(editing || walk.notes) && (
+        <ListGroup>
+          <ListRow
+            icon="edit-3"
+            title={walk.notes ? "Notes" : "Add notes"}
+            subtitle={walk.notes ?? "What went well, and what to train next"}
+            onPress={editing?.openNotes}
+          />
+          {editing && (
+            <SwitchRow
+              icon="users"
+              title="Post to feed"
+              subtitle="Friends see the map, figures and notes"
+              value={walk.shared}
+              onChange={editing.setShared}
+            />
+          )}
+        </ListGroup>
+      )}
+      <WalkFacts {...props} />
+      {hasUsableFixes(analysis) && <ExcursionList {...props} />}
+      <EventList {...props} />
+    </>
+  );
+}

@@ -1,0 +1,66 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { SPACING } from "@/constants/theme";
+import { applyCorrections } from "@/lib/analysis/corrections";
+import { countPutBacks, TRACK_TYPE_LABELS } from "@/lib/format/labels";
+import { formatDateTime } from "@/lib/format/time";
+import { hasUsableFixes } from "@/lib/result/recordingFaults";
+
+import { AppText } from "../AppText";
+import { Badge } from "../Badge";
+import { OutcomeBadge } from "../OutcomeBadge";
+import { HeldRing } from "./HeldRing";
+import { ResultFigures } from "./ResultFigures";
+import type { ResultProps } from "./types";
+
+interface ResultHeaderProps extends ResultProps {
+  dogName: string;
+  subtitle?: string;
+}
+
+export function ResultHeader({
+  track,
+  walk,
+  analysis,
+  dogName,
+  subtitle,
+}: ResultHeaderProps): ReactElement {
+  const isScored = hasUsableFixes(analysis);
+  const markers = applyCorrections(analysis, walk);
+  const workedCount = markers.filter((marker) => marker.effectiveVerdict === "worked").length;
+  return (
+    <View style={styles.header}>
+      <View style={styles.titleRow}>
+        <View style={styles.titles}>
+          <AppText variant="figure" role="heading" numberOfLines={2}>
+            {track.name}
+          </AppText>
+          <AppText variant="caption" color="textSecondary">
+            {[formatDateTime(walk.start), subtitle ?? TRACK_TYPE_LABELS[track.type]].join(" · ")}
+          </AppText>
+          <View style={styles.badges}>
+            <Badge label={dogName} icon="paw" tone="accent" />
+            <OutcomeBadge
+              outcome={walk.state === "closed" ? walk.outcome : null}
+              putBackCount={countPutBacks(walk.events)}
+            />
+          </View>
+        </View>
+        <HeldRing heldPct={isScored ? walk.metrics.heldPct : null} />
+      </View>
+      <ResultFigures
+        metrics={walk.metrics}
+        isScored={isScored}
+        lastFigure={{ label: "Worked", value: String(workedCount), unit: `of ${markers.length}` }}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: SPACING.lg, padding: SPACING.lg, paddingBottom: SPACING.sm },
+  titleRow: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
+  titles: { flex: 1, gap: 2 },
+  badges: { flexDirection: "row", flexWrap: "wrap", gap: 6, marginTop: 6 },
+});
