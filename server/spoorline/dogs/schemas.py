@@ -22,10 +22,10 @@ class DogCreateFields(Schema):
 
 class DogUpdateFields(Schema):
     name: DogName | MISSING = MISSING
-    breed: Breed | None | MISSING = MISSING
-    birth_date: date | None | MISSING = MISSING
+    breed: Breed | MISSING | None = MISSING
+    birth_date: date | MISSING | None = MISSING
     archived: bool | MISSING = MISSING
-    line_length_m: LineLengthM | None | MISSING = MISSING
+    line_length_m: LineLengthM | MISSING | None = MISSING
 
 
 class DogRecord(DogCreateFields):

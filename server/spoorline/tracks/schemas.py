@@ -62,12 +62,12 @@ class TrackCreateFields(Schema):
 class TrackUpdateFields(Schema):
     name: TrackName | MISSING = MISSING
     type: TrackType | MISSING = MISSING
-    blood_ml: BloodMl | None | MISSING = MISSING
+    blood_ml: BloodMl | MISSING | None = MISSING
     hidden: bool | MISSING = MISSING
-    notes: Notes | None | MISSING = MISSING
-    start_note: Notes | None | MISSING = MISSING
-    dog_id: UUID | None | MISSING = MISSING
-    target_age_h: TargetAgeH | None | MISSING = MISSING
+    notes: Notes | MISSING | None = MISSING
+    start_note: Notes | MISSING | None = MISSING
+    dog_id: UUID | MISSING | None = MISSING
+    target_age_h: TargetAgeH | MISSING | None = MISSING
 
 
 class TrackDeleteFields(Schema):

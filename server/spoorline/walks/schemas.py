@@ -76,8 +76,8 @@ class WalkUpdateFields(Schema):
     line_length_m: LineLengthM | MISSING = MISSING
     recording: Recording | MISSING = MISSING
     state: WalkState | MISSING = MISSING
-    outcome: Outcome | None | MISSING = MISSING
-    notes: Notes | None | MISSING = MISSING
+    outcome: Outcome | MISSING | None = MISSING
+    notes: Notes | MISSING | None = MISSING
     shared: bool | MISSING = MISSING
     events: WalkEvents | MISSING = MISSING
     marker_overrides: MarkerOverrides | MISSING = MISSING

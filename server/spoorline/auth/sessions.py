@@ -1,0 +1,59 @@
+from dataclasses import dataclass
+from uuid import UUID, uuid4
+
+import jwt
+from sqlalchemy import bindparam, delete, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from spoorline.auth.models import AuthSession
+from spoorline.clock import MS_PER_DAY, MS_PER_SECOND, get_now_ms
+from spoorline.errors import UnauthorizedError
+from spoorline.events.bus import EventBus
+from spoorline.settings import Settings
+from spoorline.users.models import User
+
+SESSION_LIFETIME_MS = 180 * MS_PER_DAY
+JWT_ALGORITHM = "HS256"
+
+CALLER_QUERY = (
+    select(User.id, User.last_revision)
+    .join(AuthSession)
+    .where(AuthSession.id == bindparam("auth_session_id"))
+)
+
+
+@dataclass(frozen=True)
+class Caller:
+    user_id: UUID
+    auth_session_id: UUID
+    last_revision: int
+
+
+def issue_token(session: AsyncSession, settings: Settings, *, user_id: UUID) -> str:
+    expires_at = get_now_ms() + SESSION_LIFETIME_MS
+    auth_session = AuthSession(id=uuid4(), user_id=user_id, expires_at=expires_at)
+    session.add(auth_session)
+    claims = {"jti": str(auth_session.id), "exp": expires_at // MS_PER_SECOND}
+    return jwt.encode(claims, settings.jwt_secret.get_secret_value(), JWT_ALGORITHM)
+
+
+async def authenticate_token(session: AsyncSession, settings: Settings, *, token: str) -> Caller:
+    try:
+        claims = jwt.decode(
+            token,
+            settings.jwt_secret.get_secret_value(),
+            algorithms=[JWT_ALGORITHM],
+            options={"require": ["jti", "exp"]},
+        )
+    except jwt.InvalidTokenError as error:
+        raise UnauthorizedError from error
+    auth_session_id = UUID(claims["jti"])
+    row = (await session.execute(CALLER_QUERY, {"auth_session_id": auth_session_id})).first()
+    if row is None:
+        raise UnauthorizedError
+    return Caller(user_id=row.id, auth_session_id=auth_session_id, last_revision=row.last_revision)
+
+
+async def revoke_session(session: AsyncSession, event_bus: EventBus, *, caller: Caller) -> None:
+    await session.execute(delete(AuthSession).where(AuthSession.id == caller.auth_session_id))
+    await event_bus.publish(session, user_ids=[caller.user_id], event_types=["session"])

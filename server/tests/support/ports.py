@@ -1,0 +1,9 @@
+import socket
+
+LOOPBACK = "127.0.0.1"
+
+
+def find_free_port() -> int:
+    with socket.create_server((LOOPBACK, 0)) as listener:
+        port: int = listener.getsockname()[1]
+        return port

@@ -1,0 +1,43 @@
+import pytest
+
+from spoorline.auth.mailer import MailError, SmtpMailer
+from tests.support.ports import LOOPBACK
+from tests.support.smtp_sink import run_smtp_sink
+
+
+@pytest.fixture
+def sink():
+    with run_smtp_sink() as sink:
+        yield sink
+
+
+@pytest.fixture
+def send_mail(settings, sink):
+    def send_mail(security="none", timeout_s=30):
+        smtp_settings = {"smtp_host": LOOPBACK, "smtp_port": sink.port, "smtp_security": security}
+        mailer = SmtpMailer(settings.model_copy(update=smtp_settings), timeout_s)
+        return mailer.send_mail(recipient="kari@example.com", subject="Code", body="Use 123456.")
+
+    return send_mail
+
+
+async def test_message_arrives_over_smtp(send_mail, sink):
+    await send_mail()
+    assert sink.list_codes("kari@example.com")[0].code == "123456"
+
+
+async def test_message_has_the_headers_that_spam_filters_expect(send_mail, sink):
+    await send_mail()
+    assert {"From", "To", "Subject", "Date", "Message-ID"} <= set(sink.last_message.keys())
+
+
+async def test_stalled_server_times_out(send_mail, sink):
+    sink.delay_s = 60
+    with pytest.raises(MailError):
+        await send_mail(timeout_s=0.2)
+
+
+async def test_starttls_does_not_fall_back_to_plain_text(send_mail, sink):
+    with pytest.raises(MailError):
+        await send_mail(security="starttls")
+    assert sink.list_codes() == []
