@@ -1,7 +1,7 @@
 import { eq, getTableColumns } from "drizzle-orm";
 
 import { decodePath, encodePath } from "@/lib/domain/pathCodec";
-import type { Outcome, Walk, WalkSummary } from "@/lib/domain/records";
+import type { Outcome, Walk } from "@/lib/domain/records";
 import type { Database } from "@/lib/services";
 
 import { pickChangedFields } from "./changedFields";
