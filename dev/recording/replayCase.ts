@@ -48,7 +48,7 @@ export async function replayCase({ track, walk }: RecordingCase): Promise<CaseRe
     note: null,
   }));
   const draft = { ...buildLayDraft(laySession.getData()), markers };
-  await fixture.recorder.saveLay({ id: trackId, settings: LAY_SETTINGS, draft });
+  await fixture.recorder.saveLay({ id: trackId, settings: LAY_SETTINGS, draft, layWeather: null });
 
   const announcedM = new Set<number>();
   fixture.recorder.store.subscribe(({ live }) => {

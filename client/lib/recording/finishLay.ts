@@ -1,6 +1,6 @@
 import { buildOutline } from "@/lib/analysis/display";
 import type { EpochMs } from "@/lib/domain/geometry";
-import type { Track } from "@/lib/domain/records";
+import type { Track, Weather } from "@/lib/domain/records";
 import { type AccountDatabase, runInTransaction } from "@/lib/storage/database";
 import { getDog } from "@/lib/storage/dogs";
 import { clearRecording } from "@/lib/storage/recordingQueries";
@@ -13,12 +13,14 @@ export interface FinishedLay {
   id: string;
   settings: LaySettings;
   draft: LayDraft;
+  /** When null, the server adds it once the track has synced. */
+  layWeather: Weather | null;
 }
 
 /** Replaces the recording with a track, atomically. */
 export function finishLay(
   database: AccountDatabase,
-  { id, settings, draft }: FinishedLay,
+  { id, settings, draft, layWeather }: FinishedLay,
   now: EpochMs,
 ): void {
   const problem = getDraftProblem(draft);
@@ -34,7 +36,7 @@ export function finishLay(
     outline: buildOutline(draft.path),
     copiedFromId: null,
     originId: null,
-    layWeather: null,
+    layWeather,
     createdAt: now,
   };
   runInTransaction(database, () => {

@@ -67,7 +67,7 @@ export function addEndMarker(draft: LayDraft, markerId: string): LayDraft {
     lat: end.lat,
     lon: end.lon,
     t: end.t,
-    note: "End of trail",
+    note: "End of the trail",
   };
   return { ...draft, markers: [...draft.markers, marker] };
 }

@@ -10,6 +10,7 @@ import type { Coordinate } from "@/lib/domain/geometry";
 
 /** `settled` and `gaps` keep their identity between most fixes, so a map redraws only `tail`. */
 export interface LivePolylines {
+  start: Coordinate | null;
   settled: readonly Coordinate[][];
   gaps: readonly Coordinate[][];
   tail: readonly Coordinate[];
@@ -36,7 +37,7 @@ function compactVertices(vertices: Vertex[]): Vertex[] {
   return compacted;
 }
 
-function splitAtGaps(vertices: readonly Vertex[]): Omit<LivePolylines, "tail"> {
+function splitAtGaps(vertices: readonly Vertex[]): Pick<LivePolylines, "settled" | "gaps"> {
   const runs = [[vertices[0].coordinate]];
   const gaps: Coordinate[][] = [];
   for (let index = 1; index < vertices.length; index++) {
@@ -52,13 +53,14 @@ function splitAtGaps(vertices: readonly Vertex[]): Omit<LivePolylines, "tail"> {
 
 /** The line drawn while recording. Its size is bounded however long the recording runs. */
 export class LiveLine {
-  polylines: LivePolylines = { settled: [], gaps: [], tail: [] };
+  polylines: LivePolylines = { start: null, settled: [], gaps: [], tail: [] };
   private projection: Projection | null = null;
   private settled: Vertex[] = [];
   private tail: Vertex[] = [];
 
   extend(coordinate: Coordinate, isAfterGap: boolean): void {
     this.projection ??= createProjection(coordinate);
+    if (!this.polylines.start) this.polylines = { ...this.polylines, start: coordinate };
     const previous = this.tail.at(-1);
     const gapCount = (previous?.gapCount ?? 0) + Number(isAfterGap);
     const vertex = { ...this.projection.project(coordinate), coordinate, gapCount };
@@ -75,6 +77,10 @@ export class LiveLine {
     const vertices = [...this.settled.slice(0, -1), ...this.tail];
     this.settled = vertices.length > MAX_SETTLED_VERTICES ? compactVertices(vertices) : vertices;
     this.tail = [lastVertex];
-    this.polylines = { ...splitAtGaps(this.settled), tail: [lastVertex.coordinate] };
+    this.polylines = {
+      ...this.polylines,
+      ...splitAtGaps(this.settled),
+      tail: [lastVertex.coordinate],
+    };
   }
 }

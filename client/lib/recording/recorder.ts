@@ -101,7 +101,8 @@ export class Recorder {
       const { session } = this;
       if (!session) return;
       const { live, signal } = this.store.getState();
-      const pausedAt = signal ? null : (live?.position ?? null);
+      const wasRunning = signal !== null && session.recording.stop === null;
+      const pausedAt = wasRunning ? null : (live?.position ?? null);
       if (session.recording.stop) session.update({ stop: null });
       this.store.setState({ isInterrupted: false, pausedAt });
       await this.settle();

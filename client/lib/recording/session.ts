@@ -11,7 +11,7 @@ import { getTrack } from "@/lib/storage/tracks";
 import { FixLog } from "./fixLog";
 import type { AutoEndTarget } from "./liveProgress";
 import type { LiveRecording } from "./state";
-import type { Recording, RecordingData } from "./types";
+import type { LaySettings, Recording, RecordingData } from "./types";
 import { WriteQueue } from "./writeQueue";
 
 interface SessionOptions {
@@ -70,6 +70,11 @@ export class RecordingSession {
     const recording = { ...this.recording, ...fields };
     this.recording = recording;
     this.commit(() => queries.upsertRecording(this.database, recording));
+  }
+
+  updateLaySettings(fields: Partial<LaySettings>): void {
+    const { settings } = this.recording;
+    if (settings.kind === "lay") this.update({ settings: { ...settings, ...fields } });
   }
 
   placeMarker(kind: MarkerKind): Marker {

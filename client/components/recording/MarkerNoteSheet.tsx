@@ -1,0 +1,40 @@
+import { type ReactElement, useState } from "react";
+
+import { Button } from "@/components/Button";
+import { Sheet } from "@/components/Sheet";
+import { TextField } from "@/components/TextField";
+import { useRecorder } from "@/hooks/recording/useRecorder";
+import { MAX_NOTES_LENGTH } from "@/lib/domain/limits";
+import type { Marker } from "@/lib/domain/records";
+import { MARKER_KIND_LABELS } from "@/lib/format/labels";
+import { cleanText } from "@/lib/forms/fields";
+
+interface MarkerNoteSheetProps {
+  marker: Marker;
+  onClose: () => void;
+}
+
+/** Each keystroke is stored, so closing the sheet in any way keeps the note. */
+export function MarkerNoteSheet({ marker, onClose }: MarkerNoteSheetProps): ReactElement {
+  const recorder = useRecorder();
+  const [text, setText] = useState(marker.note ?? "");
+
+  function changeNote(newText: string): void {
+    setText(newText);
+    recorder.session?.setMarkerNote(marker, cleanText(newText) || null);
+  }
+
+  return (
+    <Sheet isOpen title={`${marker.seq}. ${MARKER_KIND_LABELS[marker.kind]}`} onClose={onClose}>
+      <TextField
+        label="Note"
+        placeholder="Under the big spruce"
+        value={text}
+        maxLength={MAX_NOTES_LENGTH}
+        multiline
+        onChangeText={changeNote}
+      />
+      <Button label="Done" onPress={onClose} />
+    </Sheet>
+  );
+}
