@@ -24,6 +24,8 @@ export interface ButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
+const MAX_LABEL_SCALE = 1.5;
+
 const VARIANT_COLORS: Record<ButtonVariant, { content: ColorName; fill?: ColorName }> = {
   primary: { content: "onAction", fill: "action" },
   secondary: { content: "text", fill: "raised" },
@@ -70,6 +72,7 @@ export function Button({
         variant={size === "small" ? "smallStrong" : "bodyStrong"}
         color={content}
         align="center"
+        maxFontSizeMultiplier={MAX_LABEL_SCALE}
         style={styles.label}
       >
         {label}

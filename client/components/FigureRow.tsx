@@ -19,40 +19,56 @@ interface FigureRowProps {
 }
 
 const MAX_LABEL_SCALE = 1.3;
+const DIVIDER_WIDTH = 1;
 
-/** Up to three figures fit a small phone's row; four fit when they are short. */
+/** Figures that do not fit the row move to a further one; three fit a small phone. */
 export function FigureRow({ figures, valueVariant = "figure" }: FigureRowProps): ReactElement {
   const { colors } = useTheme();
   return (
-    <View style={styles.row}>
-      {figures.map(({ label, value, unit, note }, index) => (
-        <View
-          key={label}
-          accessible
-          role="group"
-          aria-label={[`${label}:`, value, unit, note].filter(Boolean).join(" ")}
-          style={[styles.figure, index > 0 && [styles.divided, { borderColor: colors.border }]]}
-        >
-          <AppText variant={valueVariant} numberOfLines={1} adjustsFontSizeToFit>
-            {value}
-            {unit && <AppText variant="smallStrong">{unit === "%" ? unit : ` ${unit}`}</AppText>}
-          </AppText>
-          <AppText variant="label" color="textSecondary" maxFontSizeMultiplier={MAX_LABEL_SCALE}>
-            {label}
-          </AppText>
-          {note && (
-            <AppText variant="caption" color="textSecondary">
-              {note}
+    <View style={styles.frame}>
+      <View style={styles.row}>
+        {figures.map(({ label, value, unit, note }) => (
+          <View
+            key={label}
+            accessible
+            role="group"
+            aria-label={[`${label}:`, value, unit, note].filter(Boolean).join(" ")}
+            style={[styles.figure, { borderColor: colors.border }]}
+          >
+            <AppText variant={valueVariant}>
+              {value}
+              {unit && <AppText variant="smallStrong">{unit === "%" ? unit : ` ${unit}`}</AppText>}
             </AppText>
-          )}
-        </View>
-      ))}
+            <AppText variant="label" color="textSecondary" maxFontSizeMultiplier={MAX_LABEL_SCALE}>
+              {label}
+            </AppText>
+            {note && (
+              <AppText variant="caption" color="textSecondary">
+                {note}
+              </AppText>
+            )}
+          </View>
+        ))}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", gap: SPACING.sm },
-  figure: { flexGrow: 1, flexShrink: 1, gap: 2 },
-  divided: { paddingLeft: SPACING.md, borderLeftWidth: 1 },
+  // Every figure has a divider on its left. The frame cuts off the first one of each row.
+  frame: { overflow: "hidden" },
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    columnGap: SPACING.sm,
+    rowGap: SPACING.md,
+    marginLeft: -(SPACING.md + DIVIDER_WIDTH),
+  },
+  figure: {
+    flexGrow: 1,
+    flexShrink: 1,
+    gap: 2,
+    paddingLeft: SPACING.md,
+    borderLeftWidth: DIVIDER_WIDTH,
+  },
 });

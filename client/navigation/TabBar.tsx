@@ -20,7 +20,7 @@ const TAB_ICONS: Record<keyof HomeTabParams, IconName> = {
 };
 
 /** Five labels share a 360-point row. */
-const MAX_LABEL_SCALE = 1.3;
+const MAX_LABEL_SCALE = 1.15;
 
 export function TabBar({
   state,

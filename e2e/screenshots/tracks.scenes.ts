@@ -1,6 +1,7 @@
 import { buildDog, buildTrack, buildWalk, buildWeather } from "../../dev/fixtures/records";
+import { createRoute } from "../../dev/fixtures/routes";
 import { expect, test } from "../harness/fixtures";
-import { chooseTrackAction, openTrack } from "../steps/tracks";
+import { chooseTrackAction, openStartFinder, openTrack } from "../steps/tracks";
 
 const HOUR_MS = 3_600_000;
 const LONG_NAME = "Behind the old sawmill, over the brook and up the north side";
@@ -72,4 +73,18 @@ test("a hidden trail with a long name", async ({ openPhone, capture }) => {
   await chooseTrackAction(phone.page, "Delete");
   await expect(phone.page.getByText("Delete this trail?")).toBeVisible();
   await capture(phone, "delete-dialog");
+});
+
+test("finding the start", async ({ openPhone, capture }) => {
+  const track = buildTrack({ name: "Beech ridge", startNote: "Orange tape, fled north-east" });
+  const phone = await openPhone({ records: { tracks: [track] } });
+  await openStartFinder(phone.page, "Beech ridge");
+  await capture(phone, "find-start-waiting");
+  await phone.device.configure({ headingDeg: 20 });
+  await phone.device.followRoute(createRoute([{ pauseS: 2 }], { from: [-120, -90] }));
+  await expect(phone.page.getByText("Head north-east")).toBeVisible();
+  await capture(phone, "find-start");
+  await phone.device.followRoute(createRoute([{ pauseS: 2 }], { from: [1, 1] }));
+  await expect(phone.page.getByText("You are at the start")).toBeVisible();
+  await capture(phone, "find-start-arrived");
 });

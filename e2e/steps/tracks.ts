@@ -10,3 +10,9 @@ export async function chooseTrackAction(page: Page, action: string): Promise<voi
   await page.getByRole("button", { name: "More actions" }).click();
   await page.getByRole("dialog").getByRole("button", { name: action }).click();
 }
+
+export async function openStartFinder(page: Page, trackName: string): Promise<void> {
+  await openTrack(page, trackName);
+  await page.getByRole("button", { name: "Find the start" }).click();
+  await expect(page.getByText("GPS waiting")).toBeVisible();
+}

@@ -7,7 +7,7 @@ import { Badge } from "@/components/Badge";
 import { Button } from "@/components/Button";
 import { MapThumbnail } from "@/components/map/MapThumbnail";
 import { Touchable } from "@/components/Touchable";
-import { RADIUS, SPACING } from "@/constants/theme";
+import { RADIUS, SIZE, SPACING } from "@/constants/theme";
 import { FixedTheme, useTheme } from "@/contexts/ThemeContext";
 import { useUnits } from "@/hooks/useUnits";
 import type { EpochMs } from "@/lib/domain/geometry";
@@ -25,6 +25,8 @@ interface AgeingTrackCardProps {
   width: number;
 }
 
+const MAP_HEIGHT = 132;
+
 export function AgeingTrackCard({ track, now, width }: AgeingTrackCardProps): ReactElement {
   const { colors } = useTheme();
   const navigation = useNavigation();
@@ -33,8 +35,8 @@ export function AgeingTrackCard({ track, now, width }: AgeingTrackCardProps): Re
   const details = [
     TRACK_TYPE_LABELS[track.type],
     track.hidden ? "Hidden" : formatDistance(track.lengthM, units),
+    `Laid ${formatShortDate(track.laidStart)}${track.dogName ? ` for ${track.dogName}` : ""}`,
   ].join(" · ");
-  const laidFor = track.dogName ? ` for ${track.dogName}` : "";
 
   return (
     <View style={[styles.card, { width, backgroundColor: colors.surface }]}>
@@ -48,41 +50,37 @@ export function AgeingTrackCard({ track, now, width }: AgeingTrackCardProps): Re
             <Badge label={age} icon="clock" />
           </FixedTheme>
         </View>
-        <AppText variant="heading" numberOfLines={1} style={styles.name}>
-          {track.name}
-        </AppText>
-      </Touchable>
-      <View style={styles.body}>
-        <View style={styles.row}>
-          <View style={styles.details}>
-            <AppText variant="small" color="textSecondary" numberOfLines={1}>
-              {details}
-            </AppText>
-            <AppText variant="small" color="textSecondary" numberOfLines={1}>
-              Laid {formatShortDate(track.laidStart)}
-              {laidFor}
-            </AppText>
-          </View>
-          <Button
-            label="Start"
-            accessibilityLabel={`Start ${track.name}`}
-            icon="play"
-            size="small"
-            onPress={() => navigation.navigate("WalkSetup", { trackId: track.id })}
-          />
+        <View style={styles.body}>
+          <AppText variant="heading" numberOfLines={1}>
+            {track.name}
+          </AppText>
+          <AppText variant="small" color="textSecondary" numberOfLines={2}>
+            {details}
+          </AppText>
         </View>
-        <CountdownBar track={track} now={now} />
-      </View>
+      </Touchable>
+      {track.targetAgeH !== null && (
+        <View style={styles.countdown}>
+          <CountdownBar track={track} now={now} />
+        </View>
+      )}
+      <Button
+        label="Start"
+        accessibilityLabel={`Start ${track.name}`}
+        icon="play"
+        size="small"
+        onPress={() => navigation.navigate("WalkSetup", { trackId: track.id })}
+        style={styles.start}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   card: { borderRadius: RADIUS.card, overflow: "hidden" },
-  map: { alignSelf: "stretch", height: 124, borderRadius: 0 },
+  map: { alignSelf: "stretch", height: MAP_HEIGHT, borderRadius: 0 },
   age: { position: "absolute", top: SPACING.md, left: SPACING.md },
-  name: { marginTop: SPACING.md, marginHorizontal: SPACING.lg },
-  body: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
-  row: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
-  details: { flex: 1 },
+  start: { position: "absolute", top: MAP_HEIGHT - SIZE.target - SPACING.md, right: SPACING.md },
+  body: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  countdown: { padding: SPACING.lg, paddingTop: 0 },
 });

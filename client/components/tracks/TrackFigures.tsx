@@ -7,7 +7,7 @@ import { useUnits } from "@/hooks/useUnits";
 import type { Track } from "@/lib/domain/records";
 import { MS_PER_MINUTE } from "@/lib/domain/time";
 import { getAgeFigure } from "@/lib/format/time";
-import { formatNumber, getDistanceFigure, getVolumeUnit, toVolume } from "@/lib/format/units";
+import { formatNumber, getDistanceFigure } from "@/lib/format/units";
 import { getTrackAgeH } from "@/lib/tracks/ageing";
 
 import { CountdownBar } from "./CountdownBar";
@@ -20,18 +20,16 @@ interface TrackFiguresProps {
 export function TrackFigures({ track, isWalked }: TrackFiguresProps): ReactElement {
   const units = useUnits();
   const now = useNow(MS_PER_MINUTE / 2);
-  const routeFigures: Figure[] = [
-    { label: "Length", ...getDistanceFigure(track.lengthM, units) },
-    { label: "Markers", value: formatNumber(track.markers.length) },
-  ];
+  const routeFigures: Figure[] = track.hidden
+    ? [{ label: "Route", value: "Hidden" }]
+    : [
+        { label: "Length", ...getDistanceFigure(track.lengthM, units) },
+        { label: "Markers", value: formatNumber(track.markers.length) },
+      ];
   const figures: Figure[] = [
-    ...(track.hidden ? [] : routeFigures),
+    ...routeFigures,
     { label: "Age", ...getAgeFigure(getTrackAgeH(track, now)) },
   ];
-  if (track.bloodMl !== null) {
-    const value = formatNumber(toVolume(track.bloodMl, units), 1);
-    figures.push({ label: "Blood", value, unit: getVolumeUnit(units) });
-  }
   return (
     <Card>
       <FigureRow figures={figures} />

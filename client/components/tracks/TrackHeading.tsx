@@ -6,9 +6,11 @@ import { Badge } from "@/components/Badge";
 import { SyncBadge } from "@/components/sync/SyncBadge";
 import { SPACING } from "@/constants/theme";
 import { useDogs } from "@/hooks/data/records";
+import { useUnits } from "@/hooks/useUnits";
 import type { TrackSummary } from "@/lib/domain/records";
 import { TRACK_TYPE_LABELS } from "@/lib/format/labels";
 import { formatDateTime } from "@/lib/format/time";
+import { formatVolume } from "@/lib/format/units";
 import { findTemplate } from "@/lib/templates/templates";
 
 interface TrackHeadingProps {
@@ -16,6 +18,7 @@ interface TrackHeadingProps {
 }
 
 export function TrackHeading({ track }: TrackHeadingProps): ReactElement {
+  const units = useUnits();
   const dog = useDogs().data?.find(({ id }) => id === track.dogId);
   const template = findTemplate(track.templateId);
   return (
@@ -28,6 +31,9 @@ export function TrackHeading({ track }: TrackHeadingProps): ReactElement {
       </AppText>
       <View style={styles.badges}>
         <Badge label={TRACK_TYPE_LABELS[track.type]} icon={track.type} tone="accent" />
+        {track.bloodMl !== null && (
+          <Badge label={`${formatVolume(track.bloodMl, units)} of blood`} />
+        )}
         {dog && <Badge label={`For ${dog.name}`} icon="dog" />}
         {template && <Badge label={template.name} icon="clipboard" />}
         {track.copiedFromId && <Badge label="Copy" icon="copy" />}

@@ -11,7 +11,7 @@ import { useLocalQuery } from "@/hooks/data/useLocalQuery";
 import { useUnits } from "@/hooks/useUnits";
 import type { EpochMs, TimeRange } from "@/lib/domain/geometry";
 import { formatMonth } from "@/lib/format/time";
-import { formatNumber, getDistanceFigure } from "@/lib/format/units";
+import { formatDistance, formatNumber } from "@/lib/format/units";
 import { getPeriodTotals } from "@/lib/storage/periodTotals";
 
 import { ContourLines } from "./ContourLines";
@@ -40,8 +40,9 @@ function MonthFigures({ now }: Pick<TracksHeaderProps, "now">): ReactElement {
   const meanHeldPct = totals?.meanHeldPct ?? null;
   return (
     <View style={styles.month}>
-      <AppText variant="label" color="action">
+      <AppText variant="smallStrong" color="action">
         {formatMonth(now)}
+        {totals?.distanceM ? ` · ${formatDistance(totals.distanceM, units)} tracked` : ""}
       </AppText>
       <FigureRow
         valueVariant="title"
@@ -49,9 +50,8 @@ function MonthFigures({ now }: Pick<TracksHeaderProps, "now">): ReactElement {
           { label: "Walks", value: formatNumber(totals?.walkCount ?? 0) },
           { label: "Found", value: formatNumber(totals?.foundCount ?? 0) },
           meanHeldPct === null
-            ? { label: "Held", value: "–" }
-            : { label: "Held", value: formatNumber(meanHeldPct), unit: "%" },
-          { label: "Walked", ...getDistanceFigure(totals?.distanceM ?? 0, units) },
+            ? { label: "Mean held", value: "–" }
+            : { label: "Mean held", value: formatNumber(meanHeldPct), unit: "%" },
         ]}
       />
     </View>
@@ -65,7 +65,7 @@ export function TracksHeader({ now, hasFigures, onImport }: TracksHeaderProps): 
         <ContourLines />
         <View style={styles.titleRow}>
           <BrandMark size={30} />
-          <AppText variant="title" role="heading" numberOfLines={1} style={styles.title}>
+          <AppText variant="title" role="heading" allowFontScaling={false} style={styles.title}>
             Spoorline
           </AppText>
           <Button

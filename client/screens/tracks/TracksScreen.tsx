@@ -99,7 +99,7 @@ export function TracksScreen(): ReactElement {
             <SyncBanner />
             <OpenWalkList />
             {ageingTracks.length > 0 && <AgeingTrackList tracks={ageingTracks} now={now} />}
-            {hasTracks && (
+            {(isFiltered || listedTracks.length > 0) && (
               <Section title="Your trails">
                 <TrackFilterChips filter={filter} onChange={setFilter} />
               </Section>
