@@ -1,6 +1,7 @@
 import { and, desc, eq, type SQL, sql } from "drizzle-orm";
 
 import type { ProgressWalk } from "@/lib/analysis/progress";
+import { isBlindWalk } from "@/lib/domain/blind";
 import type { Metrics, Outcome } from "@/lib/domain/records";
 import { countPutBacks } from "@/lib/format/labels";
 import type { Database } from "@/lib/services";
@@ -42,6 +43,6 @@ export function listProgressWalks(
   return rows.reverse().map(({ events, wasHidden, revealedAt, ...walk }) => ({
     ...walk,
     putBackCount: countPutBacks(events),
-    isBlind: wasHidden && revealedAt === null,
+    isBlind: isBlindWalk({ wasHidden, revealedAt }),
   }));
 }

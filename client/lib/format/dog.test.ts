@@ -1,0 +1,16 @@
+import { describeDog } from "./dog";
+
+const NOW = new Date(2026, 8, 12, 12).getTime();
+
+test.each([
+  ["2026-07-04", "10 weeks"],
+  ["2025-03-12", "18 months"],
+  ["2022-09-13", "3 years"],
+  ["2022-09-12", "4 years"],
+])("a dog born on %s is %s old", (birthDate, expected) => {
+  expect(describeDog({ breed: "Drever", birthDate }, NOW)).toBe(`Drever · ${expected}`);
+});
+
+test("a dog without breed and birth date has no description", () => {
+  expect(describeDog({ breed: null, birthDate: null }, NOW)).toBe("");
+});
