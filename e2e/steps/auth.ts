@@ -37,3 +37,7 @@ export async function signUp(
   await expectSignedIn(page);
   return { email, displayName };
 }
+
+export function getWrongCode(code: string, offset = 1): string {
+  return `${(Number(code[0]) + offset) % 10}${code.slice(1)}`;
+}
