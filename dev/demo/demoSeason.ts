@@ -126,7 +126,7 @@ export function createDemoSeason(now: EpochMs): RecordSet {
       seed: 38,
       walkCount: 22,
       daysAgo: [460, 3],
-      skill: [0.2, 0.75],
+      skill: [0.1, 0.85],
       lengthM: [300, 650],
       ageH: [2, 12],
     },

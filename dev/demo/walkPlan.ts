@@ -40,7 +40,7 @@ function planOvershoot(corner: TrailVertex, overshootM: number): RouteStep[] {
 export function planWalk(vertices: TrailVertex[], skill: number, random: SeededRandom): WalkPlan {
   const errorRate = 1 - skill;
   const hasChance = (probability: number): boolean => random.between(0, 1) < probability;
-  const isFound = !hasChance(errorRate * 0.55);
+  const isFound = !hasChance(errorRate ** 2 * 0.9);
   const endIndex = isFound
     ? vertices.length
     : Math.round(vertices.length * random.between(0.55, 0.8));
@@ -63,7 +63,7 @@ export function planWalk(vertices: TrailVertex[], skill: number, random: SeededR
       if (markerKind === "wound") events.push({ kind: "indicated", at });
     } else if (markerKind === "corner") {
       steps.push(...planOvershoot(vertex, random.between(8, 14 + 30 * errorRate)));
-    } else if (index + 6 < endIndex && hasChance(errorRate * 0.09)) {
+    } else if (index + 6 < endIndex && hasChance(errorRate * 0.16)) {
       const distanceM = random.between(20, 26 + 36 * errorRate);
       index += 5;
       steps.push(...planStray(vertex, vertices[index], distanceM * random.pick([-1, 1])));

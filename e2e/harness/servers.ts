@@ -13,7 +13,7 @@ export const API_URL = E2E_API_URL ?? `http://127.0.0.1:${TEST_API_PORT}`;
 
 const previewServer = {
   name: "preview",
-  command: `npm run export:preview && sirv dist/preview --single --quiet --port ${TEST_PREVIEW_PORT}`,
+  command: `npm run export:preview && sirv dev/preview/dist --single --quiet --port ${TEST_PREVIEW_PORT}`,
   url: PREVIEW_URL,
   timeout: EXPORT_TIMEOUT_MS,
 };
