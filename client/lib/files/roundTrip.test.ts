@@ -1,7 +1,7 @@
 import { readFileSync } from "node:fs";
 import { join } from "node:path";
 
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { quantizePath } from "@/lib/domain/pathCodec";
 import { MARKER_KINDS, TRACK_TYPES } from "@/lib/domain/records";

@@ -1,6 +1,7 @@
 import { format } from "date-fns/format";
 import { unparse } from "papaparse";
 
+import { isBlindWalk } from "@/lib/domain/blind";
 import type { Units } from "@/lib/domain/records";
 import { countPutBacks, OUTCOME_LABELS, TRACK_TYPE_LABELS } from "@/lib/format/labels";
 import {
@@ -66,7 +67,7 @@ function createColumns(units: Units): Column[] {
     ["Type", (walk) => TRACK_TYPE_LABELS[walk.trackType]],
     createDistanceColumn("Trail length", (walk) => walk.trackLengthM),
     ["Trail age (h)", (walk) => roundNumber(walk.metrics.ageH, 1)],
-    ["Blind", (walk) => (walk.wasHidden && walk.revealedAt === null ? "Yes" : "No")],
+    ["Blind", (walk) => (isBlindWalk(walk) ? "Yes" : "No")],
     ["Outcome", (walk) => (walk.outcome ? OUTCOME_LABELS[walk.outcome] : "Not closed")],
     ["Put back on", (walk) => countPutBacks(walk.events)],
     ["Held (%)", (walk) => roundNumber(walk.metrics.heldPct)],

@@ -1,11 +1,12 @@
 import { buildOutline } from "@/lib/analysis/display";
 import type { EpochMs } from "@/lib/domain/geometry";
-import { MAX_NOTES_LENGTH, MAX_TRACK_NAME_LENGTH, MIN_TRACK_LENGTH_M } from "@/lib/domain/limits";
+import { MAX_NOTES_LENGTH, MIN_TRACK_LENGTH_M } from "@/lib/domain/limits";
 import type { Track, Units } from "@/lib/domain/records";
 import { formatDistance } from "@/lib/format/units";
 
 import { FileError } from "../errors";
 import type { GpxLine, GpxWaypoint } from "../gpx/types";
+import { getLineName } from "./lines";
 import { buildImportedMarkers, type ImportedMarkers } from "./markers";
 import {
   buildRecordedPath,
@@ -28,11 +29,6 @@ export interface TrackDraft extends Omit<ImportedMarkers, "markers"> {
 }
 
 const DEFAULT_TRACK_NAME = "Imported trail";
-
-export function getLineName(line: GpxLine): string | null {
-  const name = toFieldText(line.name, MAX_TRACK_NAME_LENGTH);
-  return name && name.replace(/\s*[\t\n]\s*/g, " ");
-}
 
 function assertMinimumLength(lengthM: number, units: Units): void {
   if (lengthM < MIN_TRACK_LENGTH_M) {

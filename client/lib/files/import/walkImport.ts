@@ -17,7 +17,7 @@ export interface WalkDraft extends Pick<Walk, "path" | "start" | "end" | "notes"
   distanceM: number;
 }
 
-export type WalkChoices = Pick<Walk, "dogId" | "corridorM" | "lineLengthM" | "relaidAt">;
+type ScoringSettings = Pick<Walk, "dogId" | "corridorM" | "lineLengthM" | "relaidAt">;
 
 function buildWalkPath(line: GpxLine, now: number): Point[] {
   if (line.trackExtension) {
@@ -66,15 +66,16 @@ export function findWalkMismatch(draft: WalkDraft, track: Track, units: Units): 
 export function createImportedWalk(
   { path, start, end, notes }: WalkDraft,
   track: Track,
-  choices: WalkChoices,
-  { now, createId }: ImportContext,
+  { dogId, corridorM, lineLengthM, relaidAt }: ScoringSettings,
+  { now, createId }: Omit<ImportContext, "units">,
 ): Walk {
-  const recording = { ...choices, path, start, end, trim: null };
+  const recording = { corridorM, lineLengthM, relaidAt, path, start, end, trim: null };
   return {
     ...recording,
     ...scoreWalk(track, recording),
     id: createId(),
     trackId: track.id,
+    dogId,
     state: "review",
     voiceEveryM: null,
     autoEnd: false,

@@ -1,0 +1,45 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/AppText";
+import { Card } from "@/components/Card";
+import { OutcomeBadge } from "@/components/OutcomeBadge";
+import { type ColorName, RADIUS, SPACING } from "@/constants/theme";
+import { useTheme } from "@/contexts/ThemeContext";
+import type { WalkPair } from "@/lib/compare/comparison";
+import { formatDate } from "@/lib/format/time";
+
+interface ComparisonHeadingProps {
+  pair: WalkPair;
+}
+
+/** The colours of the two walks' lines on the map. */
+const WALK_COLORS: ColorName[] = ["walk", "comparison"];
+
+export function ComparisonHeading({ pair }: ComparisonHeadingProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View style={styles.columns}>
+      {pair.map(({ walk, track, dogName }, index) => (
+        <Card key={walk.id} accessible style={styles.card}>
+          <View style={[styles.line, { backgroundColor: colors[WALK_COLORS[index]] }]} />
+          <AppText variant="heading" numberOfLines={2}>
+            {dogName}
+          </AppText>
+          <AppText variant="captionStrong">{formatDate(walk.start)}</AppText>
+          <AppText variant="caption" color="textSecondary" numberOfLines={2} style={styles.trail}>
+            {track.name}
+          </AppText>
+          <OutcomeBadge outcome={walk.outcome} />
+        </Card>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { flexDirection: "row", gap: SPACING.md },
+  card: { flex: 1, gap: 2, padding: SPACING.md },
+  line: { width: 32, height: 5, marginVertical: SPACING.xs, borderRadius: RADIUS.pill },
+  trail: { flexGrow: 1, marginBottom: SPACING.sm },
+});

@@ -1,0 +1,112 @@
+import { type ReactElement, useState } from "react";
+import { FlatList, StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/AppText";
+import { Chip } from "@/components/Chip";
+import { ChipRow } from "@/components/ChipRow";
+import { EmptyState } from "@/components/EmptyState";
+import { ErrorState } from "@/components/ErrorState";
+import { SkeletonList } from "@/components/Skeleton";
+import { SPACING } from "@/constants/theme";
+import { useDogs, useWalks } from "@/hooks/data/records";
+import type { WalkRecords } from "@/hooks/result/useWalkRecords";
+import { useBottomInset } from "@/hooks/useBottomInset";
+import { formatDate } from "@/lib/format/time";
+import type { WalkFilter } from "@/lib/storage/walkLists";
+
+import { WalkChoiceCard } from "./WalkChoiceCard";
+
+interface WalkPickerProps {
+  /** The walk that the choice will be compared with. */
+  first: WalkRecords;
+  onSelect: (walkId: string) => void;
+}
+
+interface FilterChipsProps {
+  trackId: string;
+  filter: WalkFilter;
+  onChange: (filter: WalkFilter) => void;
+}
+
+function FilterChips({ trackId, filter, onChange }: FilterChipsProps): ReactElement {
+  const dogs = useDogs().data ?? [];
+  return (
+    <ChipRow label="Filter walks" isScrollable>
+      <Chip
+        label="All"
+        isSelected={!filter.dogId && !filter.trackId}
+        onPress={() => onChange({})}
+      />
+      <Chip
+        label="Same trail"
+        icon="trail"
+        isSelected={filter.trackId === trackId}
+        onPress={() => onChange({ trackId })}
+      />
+      {dogs.map(({ id, name }) => (
+        <Chip
+          key={id}
+          label={name}
+          icon="dog"
+          isSelected={filter.dogId === id}
+          onPress={() => onChange({ dogId: id })}
+        />
+      ))}
+    </ChipRow>
+  );
+}
+
+export function WalkPicker({ first, onSelect }: WalkPickerProps): ReactElement {
+  const paddingBottom = useBottomInset() + SPACING.xxl;
+  const [filter, setFilter] = useState<WalkFilter>({});
+  const walks = useWalks(filter);
+
+  function renderEmptyList(): ReactElement {
+    if (walks.isPending) return <SkeletonList heights={[96, 96, 96]} />;
+    if (walks.isError) return <ErrorState error={walks.error} onRetry={walks.refetch} />;
+    return filter.dogId || filter.trackId ? (
+      <EmptyState
+        icon="filter"
+        title="No other walk here"
+        message="Any two walks can be compared, across dogs and trails."
+        action={{ label: "Show all walks", variant: "outline", onPress: () => setFilter({}) }}
+      />
+    ) : (
+      <EmptyState
+        icon="columns"
+        title="Nothing to compare yet"
+        message="After your next walk, see the two side by side here."
+      />
+    );
+  }
+
+  return (
+    <FlatList
+      data={walks.data?.filter((walk) => walk.id !== first.walk.id)}
+      keyExtractor={(walk) => walk.id}
+      onEndReached={walks.loadMore}
+      contentContainerStyle={[styles.list, { paddingBottom }]}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          <AppText color="textSecondary">
+            Choose a walk to set beside {first.dogName} on {formatDate(first.walk.start)}.
+          </AppText>
+          <FilterChips trackId={first.track.id} filter={filter} onChange={setFilter} />
+        </View>
+      }
+      ListEmptyComponent={renderEmptyList()}
+      renderItem={({ item }) => (
+        <WalkChoiceCard
+          walk={item}
+          isSameTrail={item.trackId === first.track.id}
+          onPress={() => onSelect(item.id)}
+        />
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flexGrow: 1, gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
+  header: { gap: SPACING.md },
+});

@@ -1,0 +1,122 @@
+import { useNavigation } from "@react-navigation/native";
+import { type ReactElement, useState } from "react";
+
+import { Button } from "@/components/Button";
+import { Field } from "@/components/Field";
+import { Notice } from "@/components/Notice";
+import { DogChoice } from "@/components/recording/DogChoice";
+import { RelaidField } from "@/components/recording/RelaidField";
+import { Screen } from "@/components/Screen";
+import { CorridorStepper } from "@/components/settings/CorridorStepper";
+import { useServices } from "@/contexts/ServicesContext";
+import { useUser } from "@/contexts/SessionContext";
+import { useLocalMutation } from "@/hooks/data/useLocalMutation";
+import { useLocalQuery } from "@/hooks/data/useLocalQuery";
+import { UserFacingError } from "@/lib/errors";
+import { createImportedWalk, type WalkDraft } from "@/lib/files/import/walkImport";
+import {
+  getWalkSetupErrors,
+  resolveChoices,
+  shouldAskIfRelaid,
+  toWalkSettings,
+  type WalkChoices,
+  type WalkSetupRecords,
+} from "@/lib/recording/walkSetup";
+import { findOverlappingWalk } from "@/lib/storage/fileQueries";
+import { createWalk } from "@/lib/storage/walks";
+
+import type { ImportFrame } from "./importFrame";
+import { RecordedByField } from "./RecordedByField";
+import { WalkImportPreview } from "./WalkImportPreview";
+
+interface WalkImportFormProps extends ImportFrame {
+  draft: WalkDraft;
+  records: WalkSetupRecords;
+}
+
+export function WalkImportForm({
+  draft,
+  records,
+  leadingFields,
+  onBack,
+  onImported,
+}: WalkImportFormProps): ReactElement {
+  const { track, dogs } = records;
+  const navigation = useNavigation();
+  const { clock, createId } = useServices();
+  // Walk setup's rules apply as they would have at the walk's start.
+  const context = { ...records, user: useUser(), now: draft.start };
+  const [changes, setChanges] = useState<Partial<WalkChoices>>({ lineLengthM: 0 });
+  const [hasTriedSave, setHasTriedSave] = useState(false);
+  const choices = resolveChoices(context, changes);
+  const errors = getWalkSetupErrors(choices, track);
+  const shownErrors = hasTriedSave ? errors : {};
+  const change = (fields: Partial<WalkChoices>): void => setChanges({ ...changes, ...fields });
+  const save = useLocalMutation(createWalk);
+  const { data: duplicate } = useLocalQuery(
+    ["overlappingWalk", track.id, draft.start],
+    (database) => findOverlappingWalk(database, track.id, draft),
+  );
+
+  function saveWalk(): void {
+    setHasTriedSave(true);
+    const firstError = Object.values(errors).at(0);
+    if (firstError) throw new UserFacingError(firstError);
+    const settings = toWalkSettings(choices, context);
+    const walk = createImportedWalk(draft, track, settings, { now: clock.now(), createId });
+    save.mutate(walk, { onSuccess: () => onImported({ walkId: walk.id }) });
+  }
+
+  const footer = (
+    <Button
+      label={duplicate ? "Score it again" : "Score walk"}
+      variant={duplicate ? "outline" : "primary"}
+      disabled={save.isSuccess}
+      isLoading={save.isPending}
+      onPress={saveWalk}
+    />
+  );
+  return (
+    <Screen title="Import a walk" onBack={onBack} footer={footer}>
+      {leadingFields}
+      {duplicate && !save.isSuccess && (
+        <Notice
+          tone="warning"
+          title="You already have this walk"
+          message="Your log has a walk of this trail at the same time."
+          action={{
+            label: "Open it",
+            onPress: () => navigation.navigate("WalkResult", { walkId: duplicate.id }),
+          }}
+        />
+      )}
+      <WalkImportPreview draft={draft} track={track} />
+      <DogChoice
+        dogs={dogs}
+        dogId={choices.dogId}
+        error={shownErrors.dog}
+        onChange={(dogId) => change({ dogId })}
+      />
+      <RecordedByField
+        lineLengthM={choices.lineLengthM ?? 0}
+        onChange={(lineLengthM) => change({ lineLengthM })}
+      />
+      <Field label="Corridor" hint="Within this distance, the dog counts as holding the trail.">
+        <CorridorStepper
+          label="Corridor"
+          valueM={choices.corridorM}
+          onChange={(corridorM) => change({ corridorM })}
+        />
+      </Field>
+      {shouldAskIfRelaid(track, draft.start) && (
+        <RelaidField
+          laidStart={track.laidStart}
+          value={choices}
+          maximum={draft.start}
+          error={shownErrors.relaid}
+          onChange={change}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,10 @@
+import type { ReactNode } from "react";
+
+/** What the import screen gives the form for a trail and the form for a walk. */
+export interface ImportFrame {
+  /** The choices that led to this form, such as trail or walk, shown above it. */
+  leadingFields: ReactNode;
+  /** Replaces going back in the navigator. */
+  onBack?: () => void;
+  onImported: (record: { trackId: string } | { walkId: string }) => void;
+}
