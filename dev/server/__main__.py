@@ -10,14 +10,14 @@ import asyncpg
 import uvicorn
 
 from dev.server.app import create_dev_app
-from server.tests.support.databases import (
+from spoorline.logs import configure_logging
+from tests.support.databases import (
     create_temporary_database,
     get_database_url,
     prepare_database,
     replace_database_name,
 )
-from server.tests.support.smtp_sink import SmtpSink, run_smtp_sink
-from spoorline.logs import configure_logging
+from tests.support.smtp_sink import SmtpSink, run_smtp_sink
 
 SHUTDOWN_TIMEOUT_S = 2
 

@@ -4,13 +4,13 @@ from fastapi.middleware.cors import CORSMiddleware
 
 from dev.server.memory import InProcessEventBus, create_memory_engine
 from dev.server.weather import SimulatedWeatherProvider
-from server.tests.support.ports import LOOPBACK
-from server.tests.support.smtp_sink import ReceivedCode, SmtpSink
 from spoorline.app import create_app
 from spoorline.auth.mailer import SmtpMailer
 from spoorline.database import create_database_engine
 from spoorline.events.postgres import PostgresEventBus
 from spoorline.settings import Settings
+from tests.support.ports import LOOPBACK
+from tests.support.smtp_sink import ReceivedCode, SmtpSink
 
 # Flows sign in many times an hour from one address.
 SIGN_IN_LIMIT_PER_HOUR = 100_000

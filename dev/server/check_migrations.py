@@ -2,7 +2,7 @@
 
 from alembic import command
 
-from server.tests.support.databases import (
+from tests.support.databases import (
     build_alembic_config,
     create_temporary_database,
     get_database_url,

@@ -60,9 +60,7 @@ class EncodedPath(Schema):
 def slice_path(path: EncodedPath, time_range: TimeRange) -> EncodedPath:
     """Returns the points of `path` within `time_range`, bounds included."""
     mask = [time_range.start <= t <= time_range.end for t in accumulate(path.t)]
-    return EncodedPath.model_construct(
-        **{name: _filter_column(deltas, mask) for name, deltas in path}
-    )
+    return EncodedPath(**{name: _filter_column(deltas, mask) for name, deltas in path})
 
 
 def _filter_column(deltas: list[ColumnValue], mask: list[bool]) -> list[ColumnValue]:

@@ -20,7 +20,9 @@ async def test_token_expires_after_180_days(alice, advance_clock):
     assert (await alice.request("GET", "/sync")).status_code == 401
 
 
-@pytest.mark.parametrize(("key", "algorithm"), [("x" * 32, "HS256"), (None, "none")])
+@pytest.mark.parametrize(
+    ("key", "algorithm"), [(jwt.Key.from_secret("x" * 32, "HS256"), "HS256"), (None, "none")]
+)
 async def test_token_without_the_servers_signature_is_refused(alice, key, algorithm):
     claims = jwt.decode(alice.token, options={"verify_signature": False})
     impostor = replace(alice, token=jwt.encode(claims, key, algorithm))

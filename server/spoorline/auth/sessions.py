@@ -33,18 +33,17 @@ def issue_token(session: AsyncSession, settings: Settings, *, user_id: UUID) -> 
     expires_at = get_now_ms() + SESSION_LIFETIME_MS
     auth_session = AuthSession(id=uuid4(), user_id=user_id, expires_at=expires_at)
     session.add(auth_session)
-    claims = {"jti": str(auth_session.id), "exp": expires_at // MS_PER_SECOND}
-    return jwt.encode(claims, settings.jwt_secret.get_secret_value(), JWT_ALGORITHM)
+    return encode_token(settings, auth_session)
+
+
+def encode_token(settings: Settings, auth_session: AuthSession) -> str:
+    claims = {"jti": str(auth_session.id), "exp": auth_session.expires_at // MS_PER_SECOND}
+    return jwt.encode(claims, _load_key(settings))
 
 
 async def authenticate_token(session: AsyncSession, settings: Settings, *, token: str) -> Caller:
     try:
-        claims = jwt.decode(
-            token,
-            settings.jwt_secret.get_secret_value(),
-            algorithms=[JWT_ALGORITHM],
-            options={"require": ["jti", "exp"]},
-        )
+        claims = jwt.decode(token, _load_key(settings), options={"require": ["jti", "exp"]})
     except jwt.InvalidTokenError as error:
         raise UnauthorizedError from error
     auth_session_id = UUID(claims["jti"])
@@ -57,3 +56,7 @@ async def authenticate_token(session: AsyncSession, settings: Settings, *, token
 async def revoke_session(session: AsyncSession, event_bus: EventBus, *, caller: Caller) -> None:
     await session.execute(delete(AuthSession).where(AuthSession.id == caller.auth_session_id))
     await event_bus.publish(session, user_ids=[caller.user_id], event_types=["session"])
+
+
+def _load_key(settings: Settings) -> jwt.Key:
+    return jwt.Key.from_secret(settings.jwt_secret.get_secret_value(), JWT_ALGORITHM)

@@ -3,7 +3,7 @@
 import math
 from dataclasses import dataclass
 
-from sqlalchemy import ColumnElement, and_, case, delete, or_, select, update
+from sqlalchemy import ColumnElement, and_, case, delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from spoorline.clock import MS_PER_HOUR, MS_PER_SECOND, get_now_ms
@@ -36,7 +36,9 @@ async def count_attempt(session: AsyncSession, limit: RateLimit, *, subject: str
     now = get_now_ms()
     is_expired = RateCounter.expires_at <= now
     next_count = RateCounter.attempt_count + 1
-    restarts_window = or_(is_expired, and_(limit.is_lockout, next_count == limit.max_attempts))
+    restarts_window = is_expired
+    if limit.is_lockout:
+        restarts_window = is_expired | (next_count == limit.max_attempts)
     result = await session.execute(
         build_upsert(session, RateCounter)
         .values(

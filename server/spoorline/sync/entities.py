@@ -14,7 +14,7 @@ from spoorline.walks.schemas import WalkRecord
 
 Entity = Literal["user", "dog", "track", "walk"]
 SyncedModel = User | Dog | Track | Walk
-Record = TypeVar("Record", bound=SyncedModel)
+Record = TypeVar("Record", User, Dog, Track, Walk)
 
 ENTITY_BY_MODEL: dict[type[SyncedModel], Entity] = {
     User: "user",

@@ -5,7 +5,7 @@ from sqlalchemy import select
 
 from spoorline.dogs import service as dogs
 from spoorline.dogs.models import Dog
-from spoorline.errors import ApiError, NotFoundError
+from spoorline.errors import ApiError, ErrorBody, NotFoundError
 from spoorline.sync import schemas
 from spoorline.sync.entities import Record, SyncedModel
 from spoorline.sync.models import AppliedChange
@@ -31,20 +31,29 @@ async def apply_changes(writer: SyncWriter, *, changes: list[Change]) -> list[Ch
     )
     results = []
     for change in changes:
-        result = ChangeResult(change_id=change.id, status="applied", code=None, message=None)
-        if change.id not in applied_ids:
-            try:
+        try:
+            if change.id in applied_ids:
+                # After a lost reply, the device has reapplied the change over newer rows.
+                await writer.resend(change.record_id)
+            else:
                 async with writer.session.begin_nested():
                     await _apply_change(writer, change)
                     writer.session.add(AppliedChange(user_id=writer.user_id, id=change.id))
                 applied_ids.add(change.id)
-            except ApiError as error:
-                code, message = error.body.code, error.body.message
-                result = ChangeResult(
-                    change_id=change.id, status="refused", code=code, message=message
-                )
-        results.append(result)
+        except ApiError as error:
+            results.append(_build_result(change, error.body))
+        else:
+            results.append(_build_result(change, None))
     return results
+
+
+def _build_result(change: Change, refusal: ErrorBody | None) -> ChangeResult:
+    return ChangeResult(
+        change_id=change.id,
+        status="refused" if refusal else "applied",
+        code=refusal.code if refusal else None,
+        message=refusal.message if refusal else None,
+    )
 
 
 async def _apply_change(writer: SyncWriter, change: Change) -> None:
@@ -85,21 +94,22 @@ async def _apply_change(writer: SyncWriter, change: Change) -> None:
 
 
 async def _needs_insert(writer: SyncWriter, model: type[SyncedModel], record_id: UUID) -> bool:
-    """An existing record wins over a second create, and is sent again to correct the device."""
-    record = await writer.find_referenced_record(model, record_id)
-    if record is not None:
-        await writer.mark_changed(record)
-    return record is None
+    """An existing record wins over a second create."""
+    entry = await writer.find_entry(model, record_id)
+    if entry is None or entry.is_deleted:
+        return True
+    await writer.resend(record_id)
+    return False
 
 
 async def _find_update_target(
     writer: SyncWriter, model: type[Record], record_id: UUID
 ) -> Record | None:
-    """A tombstone wins over an update, and is sent again to correct the device."""
+    """A tombstone wins over an update."""
     entry = await writer.find_entry(model, record_id)
     if entry is None:
         raise NotFoundError("This record isn't backed up yet.")
     if entry.is_deleted:
-        await writer.mark_deleted(record_id)
+        await writer.resend(record_id)
         return None
     return await writer.session.get_one(model, record_id)

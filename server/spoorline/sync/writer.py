@@ -61,27 +61,27 @@ class SyncWriter:
         await self.mark_changed(record)
 
     async def mark_changed(self, record: SyncedModel) -> None:
-        await self._revise_entry(
-            record.id, is_deleted=False, size_bytes=measure_record_bytes(record)
-        )
+        size_bytes = measure_record_bytes(record)
+        await self._revise_entry(record.id, is_deleted=False, size_bytes=size_bytes)
 
     async def delete_record(self, record: Dog | Track | Walk) -> None:
         await self.session.delete(record)
-        await self.mark_deleted(record.id)
+        await self._revise_entry(record.id, is_deleted=True, size_bytes=0)
 
-    async def mark_deleted(self, record_id: UUID) -> None:
-        await self._revise_entry(record_id, is_deleted=True, size_bytes=0)
+    async def resend(self, record_id: UUID) -> None:
+        """Puts an unchanged record or tombstone in the next pull, to correct a device's copy."""
+        await self._revise_entry(record_id)
 
     def notify_friends(self, *event_types: EventType) -> None:
         """Queues events for the user and their accepted friends."""
         self.friend_event_types.update(event_types)
 
-    async def _revise_entry(self, record_id: UUID, *, is_deleted: bool, size_bytes: int) -> None:
+    async def _revise_entry(self, record_id: UUID, **values: int) -> None:
         self.last_revision += 1
         await self.session.execute(
             update(SyncEntry)
-            .where(SyncEntry.id == record_id)
-            .values(revision=self.last_revision, is_deleted=is_deleted, size_bytes=size_bytes)
+            .where(SyncEntry.id == record_id, SyncEntry.owner_id == self.user_id)
+            .values(revision=self.last_revision, **values)
         )
 
 

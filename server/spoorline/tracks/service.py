@@ -45,7 +45,7 @@ async def delete_track(writer: SyncWriter, track: Track, *, walk_ids: list[UUID]
     for walk in confirmed_walks:
         await writer.delete_record(walk)
     if await writer.session.scalar(select(exists().where(Walk.track_id == track.id))):
-        await writer.mark_changed(track)
+        await writer.resend(track.id)
     else:
         await writer.delete_record(track)
     writer.notify_friends("feed")

@@ -42,7 +42,7 @@ async def discard_walk(writer: SyncWriter, walk: Walk) -> None:
     if walk.state == "review":
         await writer.delete_record(walk)
     else:
-        await writer.mark_changed(walk)
+        await writer.resend(walk.id)
 
 
 def _drop_frozen_fields(columns: dict[str, Any]) -> dict[str, Any]:
