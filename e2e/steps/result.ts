@@ -1,4 +1,4 @@
-import { expect, type Page } from "@playwright/test";
+import { expect, type Locator, type Page } from "@playwright/test";
 
 interface Closure {
   outcome?: "Found" | "Not found" | "Broken off";
@@ -45,4 +45,23 @@ export async function closeWalk(
   await page.getByRole("radio", { name: outcome, exact: true }).click();
   await page.getByRole("button", { name: "Close walk" }).click();
   await expect(page.getByText("Closed", { exact: true })).toBeVisible();
+}
+
+/** Opens the newest walk that is waiting for review, from the Tracks tab. */
+export async function openWalkInReview(page: Page) {
+  await page
+    .getByRole("button", { name: /^\S.* on / })
+    .first()
+    .click();
+  await expectResultScreen(page);
+}
+
+/** Drags horizontally between two fractions of `target`'s width. */
+export async function dragAcross(page: Page, target: Locator, from: number, to: number) {
+  await target.hover();
+  const { x, y, width, height } = (await target.boundingBox())!;
+  await page.mouse.move(x + width * from, y + height / 2);
+  await page.mouse.down();
+  await page.mouse.move(x + width * to, y + height / 2, { steps: 8 });
+  await page.mouse.up();
 }

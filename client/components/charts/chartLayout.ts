@@ -38,11 +38,13 @@ export const MARKER_RADIUS = 8;
 /** An estimate for the axis font, since SVG text cannot be measured before it is drawn. */
 const CHARACTER_WIDTH = 6.8;
 const LABEL_GAP = 8;
+/** Fits most labels, so that stacked charts share their x positions. */
+const MIN_LEFT_MARGIN = 42;
 const TOP_MARGIN = 8;
 const RIGHT_MARGIN = 10;
 const BOTTOM_MARGIN = 20;
 const X_TICK_SPACING = 64;
-const Y_TICK_SPACING = 30;
+const Y_TICK_SPACING = 26;
 
 function getDomain(values: (number | null)[]): ChartDomain {
   const [minimum = 0, maximum = 1] = extent(values, (value) => value);
@@ -80,7 +82,8 @@ export function layOutChart(
     label: formatYTick(value),
   }));
 
-  const left = (max(yTicks, (tick) => getLabelWidth(tick.label)) ?? 0) + LABEL_GAP;
+  const labelWidth = max(yTicks, (tick) => getLabelWidth(tick.label)) ?? 0;
+  const left = Math.max(MIN_LEFT_MARGIN, labelWidth + LABEL_GAP);
   const right = size.width - RIGHT_MARGIN;
   const domain = getDomain(xDomain ?? points.map((point) => point.x));
   const x = scaleLinear(domain, [left, right]).clamp(true);

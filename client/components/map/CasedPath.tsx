@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { Path } from "react-native-svg";
 
-import { CASING_WIDTH, type LineStyle } from "./lineStyles";
+import { getCasedWidth, type LineStyle } from "./lineStyles";
 
 interface CasedPathProps {
   pathData: string;
@@ -23,7 +23,7 @@ export function CasedPath({
         <Path
           {...path}
           stroke={casingColor}
-          strokeWidth={(width + CASING_WIDTH) * unitsPerPoint}
+          strokeWidth={getCasedWidth(lineStyle) * unitsPerPoint}
           strokeLinecap="round"
         />
       )}

@@ -29,28 +29,24 @@ export const MapScale = memo(function MapScale({
   const textStyle = { color: ink };
   return (
     <View aria-hidden style={[styles.scale, { bottom }]}>
-      <View style={styles.north}>
-        <AppText variant="captionStrong" allowFontScaling={false} style={textStyle}>
-          N
-        </AppText>
-        <Svg width={12} height={15}>
-          <Path d="M6 1L11 14L6 11L1 14Z" fill={casing} stroke={ink} strokeLinejoin="round" />
-          <Path d="M6 1V11L1 14Z" fill={ink} />
-        </Svg>
+      <Svg width={12} height={15}>
+        <Path d="M6 1L11 14L6 11L1 14Z" fill={casing} stroke={ink} strokeLinejoin="round" />
+        <Path d="M6 1V11L1 14Z" fill={ink} />
+      </Svg>
+      <AppText variant="captionStrong" allowFontScaling={false} style={textStyle}>
+        N
+      </AppText>
+      <View
+        style={[
+          styles.bar,
+          { width: stepM * pointsPerM, borderColor: ink, backgroundColor: casing },
+        ]}
+      >
+        <View style={[styles.filledHalf, { backgroundColor: ink }]} />
       </View>
-      <View>
-        <AppText variant="captionStrong" allowFontScaling={false} style={textStyle}>
-          {formatShortDistance(stepM, units)}
-        </AppText>
-        <View
-          style={[
-            styles.bar,
-            { width: stepM * pointsPerM, borderColor: ink, backgroundColor: casing },
-          ]}
-        >
-          <View style={[styles.filledHalf, { backgroundColor: ink }]} />
-        </View>
-      </View>
+      <AppText variant="captionStrong" allowFontScaling={false} style={textStyle}>
+        {formatShortDistance(stepM, units)}
+      </AppText>
     </View>
   );
 });
@@ -60,11 +56,10 @@ const styles = StyleSheet.create({
     position: "absolute",
     left: SPACING.lg,
     flexDirection: "row",
-    alignItems: "flex-end",
-    gap: SPACING.sm,
+    alignItems: "center",
+    gap: SPACING.xs,
     pointerEvents: "none",
   },
-  north: { alignItems: "center" },
-  bar: { height: 5, marginBottom: 1, borderWidth: 1 },
+  bar: { height: 5, marginLeft: SPACING.sm, borderWidth: 1 },
   filledHalf: { width: "50%", height: "100%" },
 });

@@ -30,8 +30,8 @@ interface OutlineThumbnailProps {
 }
 
 /** Lines have their full width in a thumbnail at least this tall and wide, in points. */
-const FULL_WEIGHT_SIDE = 140;
-const MIN_WEIGHT = 0.65;
+const FULL_WEIGHT_SIDE = 170;
+const MIN_WEIGHT = 0.55;
 const PADDING_FRACTION = 0.16;
 
 function OutlineThumbnail({
@@ -56,11 +56,11 @@ function OutlineThumbnail({
   );
   const trailData = toPathData([trail]);
   const [start, end] = [trail[0], trail[trail.length - 1]];
-  const dot = { r: 5 * weight, stroke: PIN_COLORS.content, strokeWidth: 2 * weight };
+  const dot = { r: 6 * weight, stroke: PIN_COLORS.content, strokeWidth: 2 * weight };
 
   return (
     <Svg width={size.width} height={size.height}>
-      <MapGround size={size} viewport={viewport} stepM={(26 * weight) / viewport.pointsPerM} />
+      <MapGround size={size} viewport={viewport} stepM={(30 * weight) / viewport.pointsPerM} />
       <CasedPath
         pathData={trailData}
         lineStyle={{ color: bandColor, width: 16, casingColor: null }}

@@ -28,15 +28,12 @@ export const EVENT_ICONS: Record<WalkEventKind, IconName> = {
 export const Pin = memo(function Pin({ pin, isCollapsed = false }: PinProps): ReactElement {
   return (
     <View style={styles.box}>
-      {pin.type === "start" && (
-        <>
-          <PinDisc color={PIN_COLORS.start} size={14} />
-          {/* Beneath its coordinate, because the first marker often shares it. */}
-          <PinLabel color={PIN_COLORS.start} text="Start" side="below" />
-        </>
+      {pin.type === "start" && <PinDisc color={PIN_COLORS.start} size={22} icon="flag" />}
+      {pin.type === "start" && pin.hasLabel && (
+        <PinLabel color={PIN_COLORS.start} text="Start" clearance={15} />
       )}
       {pin.type === "event" && (
-        <PinDisc color={PIN_COLORS[pin.kind]} size={22} icon={EVENT_ICONS[pin.kind]} />
+        <PinDisc color={PIN_COLORS[pin.kind]} size={20} icon={EVENT_ICONS[pin.kind]} />
       )}
       {pin.type === "marker" && <PinDisc color={MARKER_COLORS[pin.kind]} size={10} />}
       {pin.type === "marker" && !isCollapsed && (
@@ -45,7 +42,6 @@ export const Pin = memo(function Pin({ pin, isCollapsed = false }: PinProps): Re
           icon={pin.kind}
           text={String(pin.seq)}
           verdict={pin.verdict}
-          side="above"
         />
       )}
     </View>
@@ -59,7 +55,7 @@ export const PositionPin = memo(function PositionPin({ kind }: PositionPinProps)
       <View style={[styles.halo, { backgroundColor: PIN_COLORS[kind] }]} />
       <PinDisc
         color={PIN_COLORS[kind]}
-        size={isCursor ? 28 : 20}
+        size={isCursor ? 24 : 20}
         icon={isCursor ? "paw" : undefined}
       />
     </View>
@@ -68,5 +64,5 @@ export const PositionPin = memo(function PositionPin({ kind }: PositionPinProps)
 
 const styles = StyleSheet.create({
   box: { ...PIN_BOX, alignItems: "center", justifyContent: "center" },
-  halo: { position: "absolute", width: 46, height: 46, borderRadius: 23, opacity: 0.22 },
+  halo: { position: "absolute", width: 42, height: 42, borderRadius: 21, opacity: 0.22 },
 });

@@ -15,20 +15,23 @@ interface PinLabelProps {
   text: string;
   icon?: IconName;
   verdict?: MarkerVerdict;
-  side: "above" | "below";
+  /** From the centre of the pin's box to the bottom of the label, in points. */
+  clearance?: number;
 }
 
 export const VERDICT_ICONS: Record<MarkerVerdict, IconName> = { worked: "check", passed: "minus" };
 
-/** From the centre of the pin's box to the near edge of the label. */
-const LABEL_OFFSET = PIN_BOX.height / 2 + 9;
-
 /** A flag that points at the centre of its pin's box. */
-export function PinLabel({ color, text, icon, verdict, side }: PinLabelProps): ReactElement {
-  const isAbove = side === "above";
+export function PinLabel({
+  color,
+  text,
+  icon,
+  verdict,
+  clearance = 9,
+}: PinLabelProps): ReactElement {
   return (
-    <View style={[styles.flag, isAbove ? { bottom: LABEL_OFFSET } : { top: LABEL_OFFSET }]}>
-      <View style={[styles.pointer, isAbove ? { bottom: -3 } : { top: -3 }]} />
+    <View style={[styles.flag, { bottom: PIN_BOX.height / 2 + clearance }]}>
+      <View style={styles.pointer} />
       <View style={[styles.label, { backgroundColor: color }]}>
         {icon && <Icon name={icon} size={13} tint={PIN_COLORS.content} />}
         <AppText variant="captionStrong" allowFontScaling={false} style={styles.text}>
@@ -51,6 +54,7 @@ const styles = StyleSheet.create({
   flag: { position: "absolute", alignItems: "center" },
   pointer: {
     position: "absolute",
+    bottom: -3,
     width: 9,
     height: 9,
     backgroundColor: PIN_COLORS.content,

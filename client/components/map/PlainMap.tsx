@@ -12,6 +12,7 @@ import { getGridStepM } from "./grid";
 import { getCameraAnchor } from "./layers";
 import { MapScale } from "./MapScale";
 import { PositionPin } from "./Pin";
+import { getPinScale } from "./pinLayout";
 import { PlainMapCanvas } from "./PlainMapCanvas";
 import { PinAnchor, PlainMapPins } from "./PlainMapPins";
 import type { MapCamera, MapViewProps } from "./types";
@@ -41,6 +42,7 @@ function MeasuredMap(props: MeasuredMapProps): ReactElement {
     [camera, projection, size, top, bottom],
   );
   const { gesture, viewport } = useMapGesture(cameraViewport, props);
+  const pinScale = getPinScale(size, props.insets);
   const frame = { projection, viewport, size };
 
   return (
@@ -51,11 +53,14 @@ function MeasuredMap(props: MeasuredMapProps): ReactElement {
           layers={layers}
           gridStepM={getGridStepM(viewport.pointsPerM, units)}
         />
-        <MapScale pointsPerM={viewport.pointsPerM} units={units} bottom={bottom + SPACING.md} />
+        <MapScale pointsPerM={viewport.pointsPerM} units={units} bottom={bottom + SPACING.sm} />
         <View aria-hidden style={styles.pins}>
-          <PlainMapPins {...frame} pins={layers.pins} />
+          <PlainMapPins {...frame} pins={layers.pins} scale={pinScale} />
           {position && (
-            <PinAnchor {...toScreenPoint(projection.project(position.coordinate), viewport)}>
+            <PinAnchor
+              {...toScreenPoint(projection.project(position.coordinate), viewport)}
+              scale={pinScale}
+            >
               <PositionPin kind={position.kind} />
             </PinAnchor>
           )}

@@ -14,12 +14,17 @@ interface PlainMapPinsProps {
   projection: Projection;
   viewport: Viewport;
   size: Size;
+  scale: number;
+}
+
+interface PinAnchorProps extends ScreenPoint, PropsWithChildren {
+  scale: number;
 }
 
 /** Centres a pin's box on a point of the view. */
-export function PinAnchor({ x, y, children }: PropsWithChildren<ScreenPoint>): ReactElement {
+export function PinAnchor({ x, y, scale, children }: PinAnchorProps): ReactElement {
   return (
-    <View style={[styles.anchor, { transform: [{ translateX: x }, { translateY: y }] }]}>
+    <View style={[styles.anchor, { transform: [{ translateX: x }, { translateY: y }, { scale }] }]}>
       {children}
     </View>
   );
@@ -30,9 +35,10 @@ export const PlainMapPins = memo(function PlainMapPins({
   projection,
   viewport,
   size,
+  scale,
 }: PlainMapPinsProps): ReactElement[] {
-  return layOutPins(pins, projection, viewport, size).map(({ pin, x, y, isCollapsed }) => (
-    <PinAnchor key={pin.id} x={x} y={y}>
+  return layOutPins(pins, projection, viewport, size, scale).map(({ pin, x, y, isCollapsed }) => (
+    <PinAnchor key={pin.id} x={x} y={y} scale={scale}>
       <Pin pin={pin} isCollapsed={isCollapsed} />
     </PinAnchor>
   ));

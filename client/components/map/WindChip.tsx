@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import type { Units, Weather } from "@/lib/domain/records";
 import { formatCompassPoint } from "@/lib/format/labels";
@@ -26,7 +26,12 @@ export function WindChip({ wind, units }: WindChipProps): ReactElement {
       <View style={{ transform: [{ rotate: `${wind.windDirDeg}deg` }] }}>
         <Icon name="arrow-down" size={16} color="action" />
       </View>
-      <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_MAP_TEXT_SCALE}>
+      <AppText
+        variant="caption"
+        color="textSecondary"
+        maxFontSizeMultiplier={MAX_MAP_TEXT_SCALE}
+        style={styles.label}
+      >
         <AppText variant="captionStrong" maxFontSizeMultiplier={MAX_MAP_TEXT_SCALE}>
           {speed}
         </AppText>{" "}
@@ -35,3 +40,7 @@ export function WindChip({ wind, units }: WindChipProps): ReactElement {
     </MapChip>
   );
 }
+
+const styles = StyleSheet.create({
+  label: { flexShrink: 1 },
+});

@@ -38,8 +38,12 @@ export function createMarkerPins(markers: readonly Marker[], verdicts?: MarkerVe
   }));
 }
 
-export function createStartLayers({ lat, lon }: Coordinate): MapLayers {
-  return { lines: [], pins: [{ type: "start", id: "start", coordinate: { lat, lon } }] };
+export function createStartPin({ lat, lon }: Coordinate, hasLabel = false): MapPin {
+  return { type: "start", id: "start", coordinate: { lat, lon }, hasLabel };
+}
+
+export function createStartLayers(start: Coordinate): MapLayers {
+  return { lines: [], pins: [createStartPin(start, true)] };
 }
 
 export function mergeLayers(base: MapLayers, extra: Partial<MapLayers>): MapLayers {
@@ -56,13 +60,12 @@ export function createTrackLayers(
   { corridorM }: { corridorM?: number } = {},
 ): MapLayers {
   if (path.length === 0) return { lines: [], pins: [] };
-  const startLayers = createStartLayers(path[0]);
-  if (hidden) return startLayers;
-  return mergeLayers(startLayers, {
+  if (hidden) return createStartLayers(path[0]);
+  return {
     lines: createPathLines(path, "trail"),
-    pins: createMarkerPins(markers),
+    pins: [createStartPin(path[0]), ...createMarkerPins(markers)],
     corridor: corridorM === undefined ? undefined : { centerline: simplifyPath(path), corridorM },
-  });
+  };
 }
 
 /** A camera that shows every line and pin of `layers`. */

@@ -14,11 +14,14 @@ export interface LineStyle {
   dash?: [length: number, gap: number];
 }
 
-/** What a casing adds to the width of its line, in points. */
-export const CASING_WIDTH = 2.5;
-
+const CASING_RATIO = 1.45;
 const GAP_DASH: LineStyle["dash"] = [6, 6];
 const CORRIDOR_ALPHA = "24";
+
+/** Proportional, so that a walk's casing leaves the wider trail visible beneath it. */
+export function getCasedWidth({ width }: LineStyle): number {
+  return width * CASING_RATIO;
+}
 
 export function useLineStyles(): Record<MapLineKind, LineStyle> {
   const { colors, isDark } = useTheme();
@@ -27,8 +30,8 @@ export function useLineStyles(): Record<MapLineKind, LineStyle> {
     return {
       highlight: { color: `${highlight}B3`, width: 18, casingColor: null },
       trimmed: { color: trimmed, width: 2.5, casingColor },
-      trail: { color: colors.trail, width: 4.5, casingColor },
-      trailGap: { color: colors.trail, width: 3, casingColor, dash: GAP_DASH },
+      trail: { color: colors.trail, width: 6, casingColor },
+      trailGap: { color: colors.trail, width: 4, casingColor, dash: GAP_DASH },
       otherWalk: { color: colors.comparison, width: 2.5, casingColor },
       otherWalkGap: { color: colors.comparison, width: 2.5, casingColor, dash: GAP_DASH },
       walk: { color: colors.walk, width: 2.5, casingColor },

@@ -4,7 +4,7 @@ import type { Size } from "@/hooks/useLayoutSize";
 import type { Projection } from "@/lib/analysis/projection";
 import { MARKER_KINDS } from "@/lib/domain/records";
 
-import type { MapPin } from "./types";
+import type { MapInsets, MapPin } from "./types";
 import { type ScreenPoint, toScreenPoint, type Viewport } from "./viewport";
 
 export interface PositionedPin extends ScreenPoint {
@@ -17,8 +17,11 @@ export interface PositionedPin extends ScreenPoint {
 export const PIN_BOX: Size = { width: 64, height: 80 };
 
 const LABEL_SIZE: Size = { width: 42, height: 26 };
+const MIN_FULL_SCALE_HEIGHT = 220;
+const COMPACT_SCALE = 0.8;
 
 function getImportanceRank(pin: MapPin): number {
+  if (pin.type === "start") return -1;
   return pin.type === "marker" ? MARKER_KINDS.indexOf(pin.kind) : MARKER_KINDS.length;
 }
 
@@ -27,11 +30,16 @@ function isInView({ x, y }: ScreenPoint, size: Size): boolean {
   return x > -margin && x < size.width + margin && y > -margin && y < size.height + margin;
 }
 
-function hasOverlap(first: ScreenPoint, second: ScreenPoint): boolean {
+function hasOverlap(first: ScreenPoint, second: ScreenPoint, scale: number): boolean {
   return (
-    Math.abs(first.x - second.x) < LABEL_SIZE.width &&
-    Math.abs(first.y - second.y) < LABEL_SIZE.height
+    Math.abs(first.x - second.x) < LABEL_SIZE.width * scale &&
+    Math.abs(first.y - second.y) < LABEL_SIZE.height * scale
   );
+}
+
+/** Shrinks the pins on a map with little uncovered height, where they would hide the lines. */
+export function getPinScale(size: Size, { top, bottom }: MapInsets): number {
+  return size.height - top - bottom < MIN_FULL_SCALE_HEIGHT ? COMPACT_SCALE : 1;
 }
 
 /** The pins that are in view, in drawing order. */
@@ -40,6 +48,7 @@ export function layOutPins(
   projection: Projection,
   viewport: Viewport,
   size: Size,
+  scale: number,
 ): PositionedPin[] {
   const labelPoints: ScreenPoint[] = [];
   const positionedPins: PositionedPin[] = [];
@@ -47,7 +56,7 @@ export function layOutPins(
     const point = toScreenPoint(projection.project(pin.coordinate), viewport);
     if (!isInView(point, size)) continue;
     const isMarker = pin.type === "marker";
-    const isCollapsed = isMarker && labelPoints.some((other) => hasOverlap(point, other));
+    const isCollapsed = isMarker && labelPoints.some((other) => hasOverlap(point, other, scale));
     if (isMarker && !isCollapsed) labelPoints.push(point);
     positionedPins.push({ ...point, pin, isCollapsed });
   }

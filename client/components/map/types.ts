@@ -34,7 +34,7 @@ interface PinBase {
 }
 
 export type MapPin =
-  | (PinBase & { type: "start" })
+  | (PinBase & { type: "start"; hasLabel?: boolean })
   | (PinBase & { type: "marker"; seq: number; kind: MarkerKind; verdict?: MarkerVerdict })
   | (PinBase & { type: "event"; kind: WalkEventKind });
 

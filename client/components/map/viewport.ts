@@ -24,7 +24,7 @@ export interface EdgePadding extends MapInsets {
 }
 
 /** Leaves room for the pins that stand on a fitted line, and for the controls beside it. */
-export const FIT_PADDING: EdgePadding = { top: 40, right: 48, bottom: 32, left: 40 };
+export const FIT_PADDING: EdgePadding = { top: 40, right: 44, bottom: 40, left: 36 };
 
 /** The scale that a `follow` camera and a single coordinate get. */
 export const DEFAULT_POINTS_PER_M = 2;

@@ -21,7 +21,7 @@ interface CursorChartProps extends Pick<ResultProps, "analysis" | "replay"> {
   chart: ResultChart;
 }
 
-const CHART_HEIGHT = 140;
+const CHART_HEIGHT = 128;
 
 function CursorChart({ chart, analysis: { samples }, replay }: CursorChartProps): ReactElement {
   const { colors } = useTheme();
@@ -87,5 +87,5 @@ export function ChartsSegment({ analysis, replay }: ResultProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.sm, padding: SPACING.lg },
+  card: { gap: SPACING.xs, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
 });

@@ -33,7 +33,8 @@ export function MarkersSegment(props: ResultProps): ReactElement {
         </ListGroup>
       ))}
       <AppText variant="caption" color="textSecondary" align="center">
-        A marker is worked when the dog stops at it.
+        A marker is worked when the dog stops at it. A corner that it took, and the end, are not
+        counted as misses.
         {props.editing && " You saw more than the GPS did: tap a verdict to correct it."}
       </AppText>
     </>

@@ -2,14 +2,13 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { SPACING } from "@/constants/theme";
-import { OUTCOMES, type Walk } from "@/lib/domain/records";
-import { OUTCOME_LABELS } from "@/lib/format/labels";
+import type { Walk } from "@/lib/domain/records";
 
 import { AppText } from "../AppText";
 import { Button } from "../Button";
 import { Icon } from "../icons/Icon";
 import { ScreenFooter } from "../ScreenFooter";
-import { SegmentedControl } from "../SegmentedControl";
+import { OutcomePicker } from "./OutcomePicker";
 import type { WalkEditing } from "./types";
 
 interface OutcomeFooterProps {
@@ -17,21 +16,12 @@ interface OutcomeFooterProps {
   editing: WalkEditing;
 }
 
-const OPTIONS = OUTCOMES.map((value) => ({ value, label: OUTCOME_LABELS[value] }));
-
 /** Keeps its layout after closing, so that a second tap on Close lands on nothing. */
 export function OutcomeFooter({ walk, editing }: OutcomeFooterProps): ReactElement {
   return (
     <ScreenFooter>
       <View style={styles.row}>
-        <View style={styles.outcomes}>
-          <SegmentedControl
-            label="Outcome"
-            options={OPTIONS}
-            value={walk.outcome}
-            onChange={editing.setOutcome}
-          />
-        </View>
+        <OutcomePicker value={walk.outcome} onChange={editing.setOutcome} />
         {walk.state === "review" ? (
           <Button
             label="Close"
@@ -55,6 +45,5 @@ export function OutcomeFooter({ walk, editing }: OutcomeFooterProps): ReactEleme
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
-  outcomes: { flex: 1 },
   closure: { minWidth: 76, alignItems: "center", paddingHorizontal: SPACING.md },
 });

@@ -28,7 +28,7 @@ export function OverviewSegment(props: ResultProps & ExcursionSelection): ReactE
             <SwitchRow
               icon="users"
               title="Post to feed"
-              subtitle="Friends see the map, figures and notes"
+              subtitle="Friends see it, with your notes"
               value={walk.shared}
               onChange={editing.setShared}
             />

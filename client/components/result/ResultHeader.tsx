@@ -2,16 +2,16 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { SPACING } from "@/constants/theme";
-import { applyCorrections } from "@/lib/analysis/corrections";
 import { countPutBacks, TRACK_TYPE_LABELS } from "@/lib/format/labels";
 import { formatDateTime } from "@/lib/format/time";
+import { countWorkedMarkers } from "@/lib/result/markerStatus";
 import { hasUsableFixes } from "@/lib/result/recordingFaults";
 
 import { AppText } from "../AppText";
 import { Badge } from "../Badge";
 import { OutcomeBadge } from "../OutcomeBadge";
 import { HeldRing } from "./HeldRing";
-import { ResultFigures } from "./ResultFigures";
+import { NO_VALUE, ResultFigures } from "./ResultFigures";
 import type { ResultProps } from "./types";
 
 interface ResultHeaderProps extends ResultProps {
@@ -27,8 +27,8 @@ export function ResultHeader({
   subtitle,
 }: ResultHeaderProps): ReactElement {
   const isScored = hasUsableFixes(analysis);
-  const markers = applyCorrections(analysis, walk);
-  const workedCount = markers.filter((marker) => marker.effectiveVerdict === "worked").length;
+  const { workedCount, expectedCount } = countWorkedMarkers(analysis, walk);
+  const worked = { value: String(workedCount), unit: `of ${expectedCount}` };
   return (
     <View style={styles.header}>
       <View style={styles.titleRow}>
@@ -52,7 +52,7 @@ export function ResultHeader({
       <ResultFigures
         metrics={walk.metrics}
         isScored={isScored}
-        lastFigure={{ label: "Worked", value: String(workedCount), unit: `of ${markers.length}` }}
+        lastFigure={{ label: "Worked", ...(expectedCount > 0 ? worked : { value: NO_VALUE }) }}
       />
     </View>
   );

@@ -12,6 +12,7 @@ import { hasUsableFixes } from "@/lib/result/recordingFaults";
 import { IconButton } from "../IconButton";
 import { MapLegend } from "../map/MapLegend";
 import { TrailMap } from "../map/TrailMap";
+import { WindChip } from "../map/WindChip";
 import { REPLAY_BAR_HEIGHT, ReplayBar } from "./ReplayBar";
 import { listLegendItems } from "./resultLayers";
 import type { ExcursionSelection, ResultProps } from "./types";
@@ -20,7 +21,8 @@ import { useResultLayers } from "./useResultLayers";
 interface ResultMapProps extends ResultProps, ExcursionSelection {
   /** The height at the bottom that the panel or the home indicator covers. */
   coveredHeight: number;
-  hasWind: boolean;
+  /** Shows the wind in the legend's position. An expanded map has room for both. */
+  isWindShown: boolean;
   isExpanded: boolean;
   onToggleExpanded: () => void;
   onOpenMenu?: () => void;
@@ -37,7 +39,7 @@ export function ResultMap({
   selectedStart,
   onSelect,
   coveredHeight,
-  hasWind,
+  isWindShown,
   isExpanded,
   onToggleExpanded,
   onOpenMenu,
@@ -64,7 +66,7 @@ export function ResultMap({
           top: toolbarTop + SIZE.target,
           bottom: hasReplay ? replayBottom + REPLAY_BAR_HEIGHT : coveredHeight,
         }}
-        wind={hasWind ? walk.walkWeather : null}
+        wind={isExpanded ? walk.walkWeather : null}
         summary={hasReplay ? describeOverlay(walk.metrics, units) : "Map of the trail"}
         controls={
           <>
@@ -93,7 +95,11 @@ export function ResultMap({
           onPress={navigation.goBack}
         />
         <View style={styles.legend}>
-          <MapLegend items={listLegendItems(layers)} />
+          {isWindShown && !isExpanded && walk.walkWeather ? (
+            <WindChip wind={walk.walkWeather} units={units} />
+          ) : (
+            <MapLegend items={listLegendItems(layers)} />
+          )}
         </View>
         <View style={styles.menu}>
           {onOpenMenu && (

@@ -51,6 +51,7 @@ export function ResultView({
     end: analysis.samples.at(-1)?.t ?? walk.end,
   });
   const result = { track, walk, analysis, replay, editing };
+  const hasFooter = editing !== undefined && (walk.state === "review" || segment === "Overview");
   const selection = { selectedStart, onSelect: setSelectedStart };
 
   return (
@@ -60,7 +61,7 @@ export function ResultView({
           {...result}
           {...selection}
           coveredHeight={isMapExpanded ? insets.bottom : PANEL_OVERLAP}
-          hasWind={isMapExpanded || segment === "Conditions"}
+          isWindShown={segment === "Conditions"}
           isExpanded={isMapExpanded}
           onToggleExpanded={() => setIsMapExpanded(!isMapExpanded)}
           onOpenMenu={onOpenMenu}
@@ -73,14 +74,14 @@ export function ResultView({
           header={<ResultHeader {...result} dogName={dogName} subtitle={subtitle} />}
           segment={segment}
           onSegmentChange={setSegment}
-          bottomInset={editing ? 0 : insets.bottom}
+          bottomInset={hasFooter ? 0 : insets.bottom}
         >
           {segment === "Overview" && <OverviewSegment {...result} {...selection} />}
           {segment === "Charts" && <ChartsSegment {...result} />}
           {segment === "Markers" && <MarkersSegment {...result} />}
           {segment === "Conditions" && <ConditionsSegment {...result} />}
         </ResultPanel>
-        {editing && <OutcomeFooter walk={walk} editing={editing} />}
+        {hasFooter && <OutcomeFooter walk={walk} editing={editing} />}
       </View>
     </View>
   );

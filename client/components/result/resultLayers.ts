@@ -4,12 +4,7 @@ import type { WalkAnalysis } from "@/lib/analysis/types";
 import type { MarkerVerdict, Track, Walk } from "@/lib/domain/records";
 import { getMarkerStatus } from "@/lib/result/markerStatus";
 
-import {
-  createMarkerPins,
-  createSegmentLines,
-  createStartLayers,
-  mergeLayers,
-} from "../map/layers";
+import { createMarkerPins, createSegmentLines, createStartPin, mergeLayers } from "../map/layers";
 import type { LegendItem } from "../map/MapLegend";
 import type { MapLayers, MapLineKind, MapPin } from "../map/types";
 
@@ -25,13 +20,14 @@ const LEGEND_ITEMS: LegendItem[] = [
 /** The lines and the corridor, which do not depend on the handler's corrections. */
 export function createOverlayLayers(track: Pick<Track, "path">, analysis: WalkAnalysis): MapLayers {
   const { trailSegments, walkSegments, corridorM } = analysis;
-  return mergeLayers(createStartLayers(track.path[0]), {
+  return {
+    pins: [createStartPin(track.path[0])],
     lines: [
       ...createSegmentLines(trailSegments, { recorded: "trail", gap: "trailGap" }),
       ...createSegmentLines(walkSegments, { inside: "walk", outside: "outside", gap: "walkGap" }),
     ],
     corridor: { centerline: trailSegments.flatMap((segment) => segment.coordinates), corridorM },
-  });
+  };
 }
 
 function createEventPins({ events }: Annotations, { samples }: WalkAnalysis): MapPin[] {

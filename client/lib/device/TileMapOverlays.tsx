@@ -2,7 +2,7 @@ import { memo, type PropsWithChildren, type ReactElement } from "react";
 import { PixelRatio, Platform, View } from "react-native";
 import { type LatLng, Marker, Polyline } from "react-native-maps";
 
-import { CASING_WIDTH, useCorridorColor, useLineStyles } from "@/components/map/lineStyles";
+import { getCasedWidth, useCorridorColor, useLineStyles } from "@/components/map/lineStyles";
 import { PIN_BOX } from "@/components/map/pinLayout";
 import { MAP_LINE_KINDS, type MapCorridor, type MapLine } from "@/components/map/types";
 import type { Coordinate } from "@/lib/domain/geometry";
@@ -31,7 +31,8 @@ export function toLatLng({ lat, lon }: Coordinate): LatLng {
 
 /** Google Maps stacks lines by `zIndex`, and Apple Maps by the order in which they are added. */
 export const TileLine = memo(function TileLine({ line }: TileLineProps): ReactElement {
-  const { color, width, casingColor, dash } = useLineStyles()[line.kind];
+  const lineStyle = useLineStyles()[line.kind];
+  const { color, width, casingColor, dash } = lineStyle;
   const zIndex = 2 * (MAP_LINE_KINDS.indexOf(line.kind) + 1);
   const polylines = line.polylines
     .filter((polyline) => polyline.length > 1)
@@ -44,7 +45,7 @@ export const TileLine = memo(function TileLine({ line }: TileLineProps): ReactEl
             key={index}
             coordinates={coordinates}
             strokeColor={casingColor}
-            strokeWidth={width + CASING_WIDTH}
+            strokeWidth={getCasedWidth(lineStyle)}
             zIndex={zIndex - 1}
           />
         ))}

@@ -20,6 +20,8 @@ export const MARKER_STATUS_LABELS: Record<MarkerStatus, string> = {
   not_recorded: "No GPS",
 };
 
+const EXPECTED_STATUSES: MarkerStatus[] = ["worked", "passed", "not_reached"];
+
 const EVIDENCE_STATUSES = {
   stopped: "passed",
   passed: "passed",
@@ -83,4 +85,23 @@ export function toggleVerdict(
   return uncorrected?.effectiveVerdict === verdict
     ? otherOverrides
     : { ...otherOverrides, [marker.id]: verdict };
+}
+
+interface MarkerCounts {
+  workedCount: number;
+  /** Leaves out corners that were taken, the marker where the walk ended, and unrecorded ones. */
+  expectedCount: number;
+}
+
+export function countWorkedMarkers(
+  analysis: WalkAnalysis,
+  walk: Pick<Walk, "events" | "markerOverrides">,
+): MarkerCounts {
+  const statuses = applyCorrections(analysis, walk).map((result) =>
+    getMarkerStatus(result, analysis),
+  );
+  return {
+    workedCount: statuses.filter((status) => status === "worked").length,
+    expectedCount: statuses.filter((status) => EXPECTED_STATUSES.includes(status)).length,
+  };
 }
