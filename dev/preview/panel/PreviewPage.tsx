@@ -46,8 +46,8 @@ export function PreviewPage(): ReactElement {
           <div className="sections">
             <AccountSection phone={phone} />
             <RouteSection device={phone.device} />
-            <DisplaySection display={display} onChange={setDisplay} />
             <PhoneSection phone={phone} onReload={reloadPhone} />
+            <DisplaySection display={display} onChange={setDisplay} />
             <PermissionSection device={phone.device} />
             <InputSection device={phone.device} />
             <OutputSection device={phone.device} />

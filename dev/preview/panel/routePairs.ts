@@ -1,12 +1,11 @@
-import { z } from "zod";
-
-import { MARKER_KINDS } from "@/lib/domain/records";
+import type { Fix } from "@/lib/domain/geometry";
 
 import { createForestRoute } from "../../demo/demoRecords";
 import { getLayingSteps, getMarkerPlans, planTrail } from "../../demo/trailPlan";
 import { planWalk } from "../../demo/walkPlan";
 import { createRandom } from "../../fixtures/random";
 import { buildMarkers } from "../../fixtures/records";
+import { parseCase } from "../../recording/recordingCase";
 import type { Route } from "./routePlayer";
 
 export interface RoutePair {
@@ -32,21 +31,18 @@ export function createSimulatedRoutes(seed = 1): RoutePair {
   };
 }
 
-const timeSchema = z.coerce.date().transform((date) => date.getTime());
-const fixesSchema = z
-  .array(z.looseObject({ lat: z.number(), lon: z.number(), accM: z.number(), t: timeSchema }))
-  .min(2)
-  .transform((fixes) => fixes.sort((a, b) => a.t - b.t));
-const caseSchema = z.object({
-  track: z.object({
-    fixes: fixesSchema,
-    markers: z.array(z.object({ kind: z.enum(MARKER_KINDS), t: timeSchema })),
-  }),
-  walk: z.object({ fixes: fixesSchema }),
-});
+function toRoute(fixes: Fix[], markers: Route["markers"]): Route {
+  if (fixes.length < 2) throw new Error(`A route needs at least 2 fixes, got ${fixes.length}`);
+  return { fixes: fixes.toSorted((a, b) => a.t - b.t), markers };
+}
 
 /** Reads a recording in the format of `npm run analyze`. */
 export function parseRoutes(name: string, json: string): RoutePair {
-  const { track, walk } = caseSchema.parse(JSON.parse(json));
-  return { name, seed: 0, trail: track, walk: { ...walk, markers: [] } };
+  const { track, walk } = parseCase(json);
+  return {
+    name,
+    seed: 0,
+    trail: toRoute(track.fixes, track.markers),
+    walk: toRoute(walk.fixes, []),
+  };
 }
