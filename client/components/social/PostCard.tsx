@@ -52,7 +52,7 @@ export const PostCard = memo(function PostCard({ post, isOwn, now }: PostCardPro
               with {isOwn ? "you" : post.authorName}
             </AppText>
             <AppText variant="small" color="textSecondary" style={styles.time}>
-              · {formatTimeAgo(post.walkStart, now)}
+              · {formatTimeAgo(post.createdAt, now)}
             </AppText>
           </View>
         </View>

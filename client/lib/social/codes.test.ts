@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { buildCodeLink, CODE_ALPHABET, formatCode, normalizeCode, parseCodeLink } from "./codes";
 

@@ -19,8 +19,7 @@ export async function listShareCodes(
   trackId: string,
 ): Promise<ShareCode[]> {
   await sync.syncRecord(trackId);
-  const shareCodes = await readData(api.GET("/share-codes", { params: { query: { trackId } } }));
-  return shareCodes.sort((first, second) => second.expiresAt - first.expiresAt);
+  return readData(api.GET("/share-codes", { params: { query: { trackId } } }));
 }
 
 export async function createShareCode(
