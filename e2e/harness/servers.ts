@@ -6,7 +6,8 @@ const EXPORT_TIMEOUT_MS = 600_000;
 const SHUTDOWN_TIMEOUT_MS = 10_000;
 
 /** Each of these settings names a running server to use in place of a new one. */
-const { E2E_PREVIEW_URL, E2E_API_URL } = process.env;
+const E2E_PREVIEW_URL = process.env.E2E_PREVIEW_URL;
+const E2E_API_URL = process.env.E2E_API_URL;
 
 export const PREVIEW_URL = E2E_PREVIEW_URL ?? `http://localhost:${TEST_PREVIEW_PORT}`;
 export const API_URL = E2E_API_URL ?? `http://127.0.0.1:${TEST_API_PORT}`;

@@ -1,5 +1,6 @@
 import { useEffect, useState, type ReactElement } from "react";
 
+import { loadCodeRequest } from "@/lib/account/signIn";
 import { MS_PER_SECOND } from "@/lib/domain/time";
 
 import { DevServerClient, type SentCode } from "../../fixtures/accounts";
@@ -11,21 +12,26 @@ interface AccountSectionProps {
   phone: PhoneHandle;
 }
 
-const LISTED_CODE_COUNT = 2;
 const server = new DevServerClient(PREVIEW_API_URL);
 
 export function AccountSection({ phone }: AccountSectionProps): ReactElement {
-  /** Null while the server does not answer. */
-  const [codes, setCodes] = useState<SentCode[] | null>([]);
+  const [sentCode, setSentCode] = useState<SentCode>();
+  const [codeError, setCodeError] = useState<string | null>(null);
   const [isLoadingDemo, setIsLoadingDemo] = useState(false);
   const [demoStatus, setDemoStatus] = useState("Two dogs, 60 walks and a friend.");
 
   useEffect(() => {
-    const refreshCodes = (): void =>
-      void server.listSentCodes().then(setCodes, () => setCodes(null));
-    const interval = setInterval(refreshCodes, MS_PER_SECOND);
+    async function refreshCode(): Promise<void> {
+      const request = await loadCodeRequest(phone.device.services);
+      const codes = request ? await server.listSentCodes(request.email) : [];
+      setSentCode(codes.at(0));
+      setCodeError(null);
+    }
+    const interval = setInterval(() => {
+      refreshCode().catch((error: unknown) => setCodeError(`Can't read the mail sink: ${error}`));
+    }, MS_PER_SECOND);
     return () => clearInterval(interval);
-  }, []);
+  }, [phone]);
 
   async function loadDemoSeason(): Promise<void> {
     setIsLoadingDemo(true);
@@ -41,13 +47,14 @@ export function AccountSection({ phone }: AccountSectionProps): ReactElement {
 
   return (
     <Section label="Account">
-      {codes === null && <p role="alert">The server at {PREVIEW_API_URL} does not answer.</p>}
-      {codes?.length === 0 && <p>Sign in with any email address. Its code appears here.</p>}
-      {codes?.slice(0, LISTED_CODE_COUNT).map(({ email, code }) => (
-        <Row key={email + code} label={email}>
-          <code>{code}</code>
+      {sentCode ? (
+        <Row label={sentCode.email}>
+          <code>{sentCode.code}</code>
         </Row>
-      ))}
+      ) : (
+        <p>Sign in with any email address. Its code appears here.</p>
+      )}
+      {codeError && <p role="alert">{codeError}</p>}
       <div className="actions">
         <button disabled={isLoadingDemo} onClick={loadDemoSeason}>
           Load the demo season

@@ -15,7 +15,8 @@
     sans-serif;
 
   .phone-frame {
-    position: relative;
+    position: sticky;
+    top: 0;
     flex: none;
     border: 10px solid #101312;
     border-radius: 48px;
@@ -26,6 +27,7 @@
 
   iframe {
     display: block;
+    max-height: calc(100vh - 60px);
     border: 0;
   }
 
