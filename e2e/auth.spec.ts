@@ -60,3 +60,13 @@ test("the code screen survives a restart", async ({ openPhone }) => {
   await enterCode(phone.page, await readSignInCode(email));
   await expect(phone.page.getByRole("heading", { name: "Set up your profile" })).toBeVisible();
 });
+
+test("asking again right away leads back to the code that was sent", async ({ openPhone }) => {
+  const { page } = await openPhone(SIGNED_OUT);
+  const email = createEmail();
+  await requestCode(page, email);
+  await page.getByRole("button", { name: "Use another email" }).click();
+  await requestCode(page, email);
+  await enterCode(page, await readSignInCode(email));
+  await expect(page.getByRole("heading", { name: "Set up your profile" })).toBeVisible();
+});

@@ -1,7 +1,7 @@
 import { buildDog, buildTrack } from "../dev/fixtures/records";
-import { callApi } from "./harness/accounts";
+import { callApi, readSignInCode } from "./harness/accounts";
 import { expect, test } from "./harness/fixtures";
-import { signIn, signUp } from "./steps/auth";
+import { enterCode, signIn, signUp } from "./steps/auth";
 import { confirmDialog, openSettings, openSettingsRow, waitForBackup } from "./steps/settings";
 
 test("the name, units and default corridor reach another device", async ({ phone, openPhone }) => {
@@ -69,4 +69,17 @@ test("deleting the account wipes the phone and the server", async ({ openPhone }
 
   await signUp(page, { email: account.email });
   await expect(page.getByText("No trails yet")).toBeVisible();
+});
+
+test("a phone offers to erase an account that was deleted elsewhere", async ({ phone }) => {
+  const { page, device, account } = phone;
+  await callApi(account, "DELETE", "/me");
+  await phone.seed({ dogs: [buildDog()] });
+  await page.getByRole("button", { name: "Sign in again" }).click();
+  await page.getByRole("button", { name: "Send code" }).click();
+  await expect(page.getByRole("textbox", { name: "Code" })).toBeVisible();
+  await enterCode(page, await readSignInCode(account.email));
+  await confirmDialog(page, "Erase it and start again");
+  await expect(page.getByRole("heading", { name: "Set up your profile" })).toBeVisible();
+  expect(String(await device.listDatabaseNames())).not.toContain(account.user.id);
 });

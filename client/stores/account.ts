@@ -7,7 +7,6 @@ import {
 } from "@/lib/account/credentials";
 import { activateAccount, deactivateAccount, eraseAccount } from "@/lib/account/localAccount";
 import { type CodeRequest, loadCodeRequest, type SignInResult } from "@/lib/account/signIn";
-import { UserFacingError } from "@/lib/errors";
 import type { Services } from "@/lib/services";
 
 import { type Session, startSession } from "./session";
@@ -26,12 +25,11 @@ export interface AccountState {
   signIn(result: SignInResult): Promise<void>;
   signOut(): Promise<void>;
   deleteAccount(): Promise<void>;
+  /** Removes the phone's copy of an account that the server has already deleted. */
+  eraseLocalCopy(): Promise<void>;
   /** Stops syncing without signing out, when the store is no longer in use. */
   dispose(): Promise<void>;
 }
-
-const DELETED_ACCOUNT_MESSAGE =
-  "This account has been deleted. Export your data from Settings if you want to keep it, then sign out.";
 
 const SIGNED_OUT: AccountPhase = { name: "signedOut", codeRequest: null };
 
@@ -67,10 +65,6 @@ export function createAccountStore(services: Services): StoreApi<AccountState> {
       },
       async signIn(result) {
         const expiredSession = getSession();
-        // The same address with another id means that the account was deleted on another phone.
-        if (expiredSession && expiredSession.userId !== result.user.id) {
-          throw new UserFacingError(DELETED_ACCOUNT_MESSAGE);
-        }
         const credentials = await activateAccount(services, result);
         await expiredSession?.sync.stop();
         set({ phase: { name: "signedIn", session: await startSession(services, credentials) } });
@@ -83,9 +77,12 @@ export function createAccountStore(services: Services): StoreApi<AccountState> {
         await revokeQueuedTokens(services);
       },
       async deleteAccount() {
+        await getSession()?.api.DELETE("/me");
+        await get().eraseLocalCopy();
+      },
+      async eraseLocalCopy() {
         const session = getSession();
         if (!session) return;
-        await session.api.DELETE("/me");
         await endSession(session);
         await eraseAccount(services, session.userId);
       },

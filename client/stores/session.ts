@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from "zustand";
 
 import type { Credentials } from "@/lib/account/credentials";
 import { type ApiClient, createApiClient } from "@/lib/api/client";
+import { ApiError } from "@/lib/api/errors";
 import type { Services } from "@/lib/services";
 import { type AccountDatabase, openDatabase } from "@/lib/storage/database";
 import { createSyncEngine, type SyncEngine } from "@/lib/sync/engine";
@@ -19,6 +20,12 @@ export async function startSession(services: Services, credentials: Credentials)
   const database = await openDatabase(services, credentials.userId);
   const api = createApiClient(services.network, credentials.token);
   const syncStatus = createStore(() => INITIAL_SYNC_STATUS);
+  api.use({
+    onError({ error }) {
+      if (error instanceof ApiError && error.isUnauthorized)
+        syncStatus.setState({ isTokenExpired: true });
+    },
+  });
   const sync = createSyncEngine({
     ...credentials,
     services,

@@ -148,3 +148,31 @@ test("a photo that the server refuses does not hold up the dog's walk", async ()
   expect(unsentChanges.map((change) => change.kind)).toEqual(["dog.photo"]);
   expect(Object.keys(first.status.failures)).toEqual([unsentChanges[0].id]);
 });
+
+test("of two edits of one field, the last to arrive wins", async () => {
+  const { first, second, track, syncBoth } = await openSyncedPhones();
+  updateTrack(second.database, track.id, { name: "Arrives last" });
+  updateTrack(first.database, track.id, { name: "Arrives first" });
+  await syncBoth();
+  expect(getTrack(first.database, track.id)?.name).toBe("Arrives last");
+});
+
+test("a deleted dog is archived when it has a walk that the user did not see", async () => {
+  const { first, second, dog, track, syncBoth } = await openSyncedPhones();
+  createWalk(first.database, buildWalk(track, dog));
+  deleteDog(second.database, dog.id);
+  await syncBoth();
+  expect(getDog(second.database, dog.id)?.archived).toBe(true);
+});
+
+test("the metrics of a closed walk survive a later trim on the other phone", async () => {
+  const { first, second, dog, track, syncBoth } = await openSyncedPhones();
+  const walk = buildWalk(track, dog, { state: "review" });
+  createWalk(first.database, walk);
+  await syncBoth();
+  closeWalk(first.database, walk.id, { outcome: "found" });
+  const trim = { start: walk.start, end: walk.path[9].t };
+  updateWalk(second.database, walk.id, { trim, metrics: { ...walk.metrics, heldPct: 9 } });
+  await syncBoth();
+  expect(getWalk(second.database, walk.id)).toMatchObject({ trim: null, metrics: walk.metrics });
+});

@@ -39,7 +39,7 @@ export function AuthLayout({ title, tagline, children }: AuthLayoutProps): React
               <BrandMark size={36} />
               <AppText variant="title">Spoorline</AppText>
             </View>
-            {tagline && <AppText>{tagline}</AppText>}
+            {tagline && <AppText variant="heading">{tagline}</AppText>}
           </View>
         </FixedTheme>
         <View style={styles.artwork}>

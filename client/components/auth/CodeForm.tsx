@@ -27,6 +27,7 @@ export function CodeForm({ request, onVerified }: CodeFormProps): ReactElement {
         value={entry.code}
         onChangeText={entry.changeCode}
         onSubmitEditing={entry.submitCode}
+        placeholder="••••••"
         autoFocus
         autoComplete="one-time-code"
         inputMode="numeric"

@@ -2,25 +2,34 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import Svg, { Circle, G, Path } from "react-native-svg";
 
+import { GLYPH_PATHS } from "@/components/icons/glyphs";
 import { BRAND, COLORS, MARKER_COLORS, ON_MARKER_COLOR } from "@/constants/theme";
 
-const CONTOURS = [
-  "M-300 40H-20C40 10 90 70 160 44S290 -20 420 30H700",
-  "M-300 76H-20C50 44 96 104 170 80S300 22 420 68H700",
-  "M-300 116H-20C60 84 104 140 182 118S310 66 420 108H700",
-  "M-300 160H-20C66 126 116 178 196 158S320 112 420 150H700",
-  "M-300 206H-20C76 170 128 216 210 200S330 160 420 194H700",
-];
-const TRAIL = "M58 150L150 128L196 56L282 92L344 44";
+const TRAIL = "M70 252L104 142L226 190L214 74L326 52";
 const WALK =
-  "M58 150C90 152 118 128 152 136S168 100 180 88 186 40 204 46 250 92 286 100 318 58 344 44";
-const MARKERS = [
-  { x: 150, y: 128, color: MARKER_COLORS.blood },
-  { x: 196, y: 56, color: MARKER_COLORS.corner },
-  { x: 282, y: 92, color: MARKER_COLORS.wound },
+  "M70 252C68 216 98 188 98 160S100 112 116 124 128 158 160 162 226 208 234 186 208 128 212 98 236 62 268 66 304 50 326 52";
+const HILL = "M-62 4C-66-34-20-52 22-44S76-12 62 18-2 52-32 40-60 22-62 4Z";
+const HILL_SCALES = [0.5, 1, 1.55];
+const HILLS = ["translate(322 196)", "translate(84 66) rotate(160) scale(0.8)"];
+const SPRUCE = "M0-20L9-6H5L13 7H2V14H-2V7H-13L-5-6H-9Z";
+const SPRUCES = [
+  [30, 168],
+  [52, 146],
+  [150, 244],
+  [176, 262],
+  [202, 240],
+  [166, 104],
+  [162, 40],
+  [276, 110],
+  [372, 92],
+];
+const PINS = [
+  { x: 104, y: 142, fill: MARKER_COLORS.blood, stroke: ON_MARKER_COLOR, glyph: GLYPH_PATHS.blood },
+  { x: 214, y: 74, fill: MARKER_COLORS.wound, stroke: ON_MARKER_COLOR, glyph: GLYPH_PATHS.wound },
+  { x: 326, y: 52, fill: BRAND.gold, stroke: BRAND.deepGreen, glyph: GLYPH_PATHS.paw },
 ];
 
-/** A laid trail and a dog's walk along it, over contour lines. It fills its parent. */
+/** A map of a laid trail and a dog's walk along it. It fills its parent. */
 export function TrailArtwork(): ReactElement {
   const { border, trail, walk } = COLORS.dark;
   return (
@@ -28,25 +37,43 @@ export function TrailArtwork(): ReactElement {
       aria-hidden
       width="100%"
       height="100%"
-      viewBox="0 10 400 180"
-      preserveAspectRatio="xMidYMid meet"
+      viewBox="0 0 420 290"
       style={StyleSheet.absoluteFill}
     >
+      {HILLS.map((placement) => (
+        <G key={placement} transform={placement} fill="none" stroke={border}>
+          {HILL_SCALES.map((scale) => (
+            <Path key={scale} d={HILL} transform={`scale(${scale})`} strokeWidth={1.5 / scale} />
+          ))}
+        </G>
+      ))}
+      {SPRUCES.map(([x, y]) => (
+        <Path key={x} d={SPRUCE} transform={`translate(${x} ${y})`} fill={border} />
+      ))}
       <G fill="none" strokeLinecap="round" strokeLinejoin="round">
-        {CONTOURS.map((contour) => (
-          <Path key={contour} d={contour} stroke={border} strokeWidth={1.5} />
-        ))}
-        <Path d={TRAIL} stroke={trail} strokeWidth={34} strokeOpacity={0.14} />
+        <Path d={TRAIL} stroke={trail} strokeWidth={36} strokeOpacity={0.14} />
         <Path d={TRAIL} stroke={trail} strokeWidth={5} />
         <Path d={WALK} stroke={BRAND.green} strokeWidth={7} />
         <Path d={WALK} stroke={walk} strokeWidth={3.5} />
-      </G>
-      <G stroke={ON_MARKER_COLOR} strokeWidth={2.5}>
-        <Circle cx={58} cy={150} r={8} fill={BRAND.green} />
-        {MARKERS.map(({ x, y, color }) => (
-          <Circle key={color} cx={x} cy={y} r={8} fill={color} />
+        <Circle
+          cx={70}
+          cy={252}
+          r={8}
+          fill={BRAND.green}
+          stroke={ON_MARKER_COLOR}
+          strokeWidth={3}
+        />
+        {PINS.map(({ x, y, fill, stroke, glyph }) => (
+          <G key={fill} transform={`translate(${x} ${y})`}>
+            <Circle r={17} fill={fill} stroke={ON_MARKER_COLOR} strokeWidth={2.5} />
+            <Path
+              d={glyph}
+              transform="scale(0.8) translate(-12 -12)"
+              stroke={stroke}
+              strokeWidth={2}
+            />
+          </G>
         ))}
-        <Circle cx={344} cy={44} r={11} fill={BRAND.gold} />
       </G>
     </Svg>
   );

@@ -21,7 +21,9 @@ export function ProfileCard(): ReactElement {
         onPress={() => navigation.navigate("EditProfile")}
         style={styles.card}
       >
-        <Avatar name={name} size={56} />
+        <FixedTheme scheme="light">
+          <Avatar name={name} size={56} />
+        </FixedTheme>
         <View style={styles.text}>
           <AppText variant="heading" numberOfLines={2}>
             {name}

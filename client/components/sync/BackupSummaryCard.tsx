@@ -9,7 +9,6 @@ import { RADIUS, SIZE, SPACING } from "@/constants/theme";
 import { TONE_COLORS } from "@/constants/tones";
 import { useTheme } from "@/contexts/ThemeContext";
 import { useLocalQuery } from "@/hooks/data/useLocalQuery";
-import { formatClockTime } from "@/lib/format/time";
 import { formatNumber } from "@/lib/format/units";
 import { countRecords } from "@/lib/storage/periodTotals";
 import type { BackupState, SyncStatus } from "@/lib/sync/status";
@@ -31,10 +30,7 @@ function describeBackup(state: BackupState, status: SyncStatus): string {
   if (state.kind === "syncing") return "Sending your latest changes.";
   if (status.errorMessage) return status.errorMessage;
   if (state.kind === "savedOnPhone") return "Your latest changes will be sent in a moment.";
-  const lastCheck = status.lastSyncedAt
-    ? ` Checked at ${formatClockTime(status.lastSyncedAt)}.`
-    : "";
-  return `Your log is there on any phone that you sign in on.${lastCheck}`;
+  return "Everything on this phone is also on Spoorline's server.";
 }
 
 export function BackupSummaryCard({
@@ -63,7 +59,7 @@ export function BackupSummaryCard({
         figures={[
           { label: "Trails", value: counts ? formatNumber(counts.trackCount) : "–" },
           { label: "Walks", value: counts ? formatNumber(counts.walkCount) : "–" },
-          { label: "Waiting", value: formatNumber(unsentCount) },
+          { label: "Unsent", value: formatNumber(unsentCount) },
         ]}
       />
     </Card>

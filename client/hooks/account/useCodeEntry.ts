@@ -8,6 +8,7 @@ import {
   type CodeRequest,
   getResendDelayS,
   getSignInErrorMessage,
+  isWrongCodeError,
   requestCode,
   type SignInResult,
   verifyCode,
@@ -40,7 +41,11 @@ export function useCodeEntry(
     networkMode: "always",
     mutationFn: async (digits: string) =>
       onVerified(await verifyCode(services, request.email, digits)),
-    onError: showError,
+    onError(error) {
+      showError(error);
+      // A full field would swallow the next code that is typed or pasted.
+      if (isWrongCodeError(error)) setCode("");
+    },
   });
 
   function submitDigits(digits: string): void {

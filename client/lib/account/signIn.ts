@@ -24,7 +24,13 @@ const CODE_LIFETIME_MS = 10 * MS_PER_MINUTE;
 const RESEND_DELAY_MS = 30 * MS_PER_SECOND;
 
 export async function requestCode(services: SignInServices, email: string): Promise<CodeRequest> {
-  await createApiClient(services.network).POST("/auth/request", { body: { email } });
+  try {
+    await createApiClient(services.network).POST("/auth/request", { body: { email } });
+  } catch (error) {
+    // A code went to this address moments ago, and the user needs the screen to enter it.
+    const isAlreadySent = error instanceof ApiError && error.code === "resend_too_soon";
+    if (!isAlreadySent) throw error;
+  }
   const request = { email, requestedAt: services.clock.now() };
   await services.keyValue.setItem(CODE_REQUEST_KEY, JSON.stringify(request));
   return request;
@@ -62,8 +68,12 @@ export async function verifyCode(
   return result;
 }
 
+export function isWrongCodeError(error: unknown): boolean {
+  return error instanceof ApiError && error.code === "wrong_code";
+}
+
 export function getSignInErrorMessage(error: unknown): string {
   if (error instanceof ApiError && error.isOffline) return "Can't sign in offline";
-  if (error instanceof ApiError && error.code === "wrong_code") return "Wrong or expired code";
+  if (isWrongCodeError(error)) return "Wrong or expired code";
   return getUserMessage(error);
 }

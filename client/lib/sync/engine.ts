@@ -62,8 +62,8 @@ export function createSyncEngine({ services, token, ...options }: SyncEngineOpti
   function handleConnectivity(isConnected: boolean): void {
     // A socket can look open long after its network has gone.
     socket.close();
+    onStatusChange({ isOffline: !isConnected });
     if (isConnected) resume();
-    else onStatusChange({ isOffline: true });
   }
 
   async function runOrThrow(includesFailed: boolean): Promise<void> {

@@ -42,7 +42,7 @@ export function AccountGate({ children }: PropsWithChildren): ReactElement {
         )}
         {phase.name === "signedOut" && <SignInFlow storedRequest={phase.codeRequest} />}
         {phase.name === "signedIn" && (
-          <SessionProvider session={phase.session}>
+          <SessionProvider key={phase.session.userId} session={phase.session}>
             <ProfileGate>{children}</ProfileGate>
           </SessionProvider>
         )}

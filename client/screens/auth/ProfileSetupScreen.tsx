@@ -30,7 +30,7 @@ export function ProfileSetupScreen(): ReactElement {
       <UnitsControl value={units} onChange={setUnits} />
       <View>
         <Button label="Continue" onPress={submitProfile} />
-        <Button label="Use another email" variant="ghost" onPress={signOut} />
+        <Button label="Use another email" variant="ghost" size="small" onPress={signOut} />
       </View>
     </AuthLayout>
   );

@@ -6,28 +6,19 @@ import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
 import { Notice } from "@/components/Notice";
 import { Screen } from "@/components/Screen";
-import { useAccount } from "@/contexts/AccountContext";
 import { useServices } from "@/contexts/ServicesContext";
 import { useUser } from "@/contexts/SessionContext";
-import { useToast } from "@/contexts/ToastContext";
-import { getSignInErrorMessage, requestCode, type SignInResult } from "@/lib/account/signIn";
-import type { ScreenProps } from "@/navigation/types";
+import { useSessionRenewal } from "@/hooks/account/useSessionRenewal";
+import { getSignInErrorMessage, requestCode } from "@/lib/account/signIn";
 
-export function ReauthenticateScreen({ navigation }: ScreenProps<"Reauthenticate">): ReactElement {
+export function ReauthenticateScreen(): ReactElement {
   const services = useServices();
   const { email } = useUser();
-  const { signIn } = useAccount();
-  const { showToast } = useToast();
+  const renewSession = useSessionRenewal();
   const codeRequest = useMutation({
     networkMode: "always",
     mutationFn: () => requestCode(services, email),
   });
-
-  async function renewSession(result: SignInResult): Promise<void> {
-    await signIn(result);
-    showToast("You're signed in again.");
-    navigation.goBack();
-  }
 
   return (
     <Screen title="Sign in again">

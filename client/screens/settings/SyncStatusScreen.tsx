@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { Button } from "@/components/Button";
 import { ErrorState } from "@/components/ErrorState";
 import { ListGroup } from "@/components/ListGroup";
+import { ListRow } from "@/components/ListRow";
 import { Screen } from "@/components/Screen";
 import { SkeletonList } from "@/components/Skeleton";
 import { BackupSummaryCard } from "@/components/sync/BackupSummaryCard";
@@ -11,6 +12,7 @@ import { UnsentRecordRow } from "@/components/sync/UnsentRecordRow";
 import { useSession } from "@/contexts/SessionContext";
 import { useLocalQuery } from "@/hooks/data/useLocalQuery";
 import { useSyncStatus } from "@/hooks/data/useSyncStatus";
+import { formatDateTime } from "@/lib/format/time";
 import { formatNumber } from "@/lib/format/units";
 import { listUnsentRecords, type UnsentRecord } from "@/lib/storage/unsentRecords";
 import { getBackupState, type SyncStatus } from "@/lib/sync/status";
@@ -78,6 +80,25 @@ export function SyncStatusScreen({ navigation }: ScreenProps<"SyncStatus">): Rea
       )}
       <RecordGroup title="Not accepted" records={records.filter(isFailed)} status={status} />
       <RecordGroup title="Waiting to be sent" records={waitingRecords} status={status} />
+      <ListGroup title="Good to know">
+        {status.lastSyncedAt !== null && (
+          <ListRow
+            icon="clock"
+            title="Last synced"
+            subtitle={formatDateTime(status.lastSyncedAt)}
+          />
+        )}
+        <ListRow
+          icon="wifi-off"
+          title="No signal needed"
+          subtitle="Trails and walks are saved on this phone first, and sent later."
+        />
+        <ListRow
+          icon="smartphone"
+          title="On any phone"
+          subtitle="Sign in with the same email, and your log follows."
+        />
+      </ListGroup>
     </Screen>
   );
 }
