@@ -19,6 +19,7 @@ import { TrackFilterChips } from "@/components/tracks/TrackFilterChips";
 import { TracksHeader } from "@/components/tracks/TracksHeader";
 import { BRAND, SPACING } from "@/constants/theme";
 import { useTracks } from "@/hooks/data/records";
+import { useIsFirstSyncPending, useSyncStatus } from "@/hooks/data/useSyncStatus";
 import { useAgeingTracks } from "@/hooks/tracks/useAgeingTracks";
 import { useBottomInset } from "@/hooks/useBottomInset";
 import { useNow } from "@/hooks/useNow";
@@ -39,6 +40,9 @@ export function TracksScreen(): ReactElement {
   const tracks = useTracks(filter);
   const ageingTracks = useAgeingTracks().data ?? [];
 
+  const isFirstSyncPending = useIsFirstSyncPending();
+  const isSyncing = useSyncStatus((status) => status.isSyncing);
+
   const isFiltered = Boolean(filter.dogId ?? filter.type);
   const hasTracks = Boolean(useTracks().data?.length);
   // An ageing track has its large card, so the list repeats it only as a filter's match.
@@ -52,7 +56,7 @@ export function TracksScreen(): ReactElement {
   } as const;
 
   function renderEmptyList(): ReactElement | null {
-    if (tracks.isPending) return <SkeletonList />;
+    if (tracks.isPending || (isFirstSyncPending && isSyncing)) return <SkeletonList />;
     if (tracks.isError) return <ErrorState error={tracks.error} onRetry={tracks.refetch} />;
     if (isFiltered && hasTracks) {
       return (
