@@ -1,4 +1,5 @@
 import { sort } from "d3-array";
+import { sql } from "drizzle-orm";
 
 import type { EpochMs, Fix } from "@/lib/domain/geometry";
 import type { Metrics } from "@/lib/domain/records";
@@ -10,6 +11,7 @@ import { getWalk } from "@/lib/storage/walks";
 
 import {
   createRecorderFixture,
+  getSession,
   LAY_SETTINGS,
   type RecorderFixture,
   WALK_SETTINGS,
@@ -23,16 +25,16 @@ export interface CaseResult extends Metrics {
 }
 
 async function recordFixes(
-  { device, recorder }: RecorderFixture,
+  fixture: RecorderFixture,
   settings: RecordingSettings,
   start: EpochMs,
   fixes: readonly Fix[],
 ): Promise<RecordingSession> {
+  const { device, recorder } = fixture;
   device.setTime(start);
   await recorder.start(settings);
-  const { session } = recorder;
-  if (!session) throw new Error(`The ${settings.kind} recording did not start`);
-  // Past the simulated receiver, whose clock would follow a fix with a false time.
+  const session = getSession(fixture);
+  // Bypasses the simulated receiver, whose clock would follow a fix with a false time.
   for (const fix of fixes) await recorder.handleFixes([fix]);
   await recorder.stop();
   return session;
@@ -41,6 +43,10 @@ async function recordFixes(
 /** Lays and walks `recordingCase` on a simulated phone, one fix at a time. */
 export async function replayCase({ track, walk }: RecordingCase): Promise<CaseResult> {
   const fixture = await createRecorderFixture();
+  const database = await fixture.getDatabase();
+  // Emulating a journal file and its locks for each fix would take most of sql.js's time.
+  database.run(sql`pragma journal_mode = memory`);
+  database.run(sql`pragma locking_mode = exclusive`);
   const laySession = await recordFixes(fixture, LAY_SETTINGS, track.laidStart, track.fixes);
   const trackId = laySession.recording.id;
   const markers = sort(track.markers, (marker) => marker.seq).map((marker) => ({
@@ -56,7 +62,7 @@ export async function replayCase({ track, walk }: RecordingCase): Promise<CaseRe
   });
   const { start, fixes, ...options } = walk;
   const settings = { ...WALK_SETTINGS, ...options, trackId };
-  const { database, recording } = await recordFixes(fixture, settings, start, fixes);
+  const { recording } = await recordFixes(fixture, settings, start, fixes);
   const { metrics, autoEnded } = requireRecord(getWalk(database, recording.id), "walk");
   return { ...metrics, lengthM: draft.lengthM, announcedM: [...announcedM], autoEnded };
 }

@@ -1,10 +1,13 @@
 import { expect, type Locator, type Page } from "@playwright/test";
 
-import type { MarkerKind, TrackType } from "@/lib/domain/records";
+import type { Dog, MarkerKind, TrackType } from "@/lib/domain/records";
+import { MS_PER_HOUR } from "@/lib/domain/time";
 import { MARKER_KIND_LABELS, TRACK_TYPE_LABELS } from "@/lib/format/labels";
 
+import { buildDog, buildTrack } from "../../dev/fixtures/records";
 import { createRoute, type Offset, type RouteStep } from "../../dev/fixtures/routes";
-import type { Phone } from "../harness/phone";
+import type { Phone, PhoneOptions } from "../harness/phone";
+import { openTrack } from "./tracks";
 
 /** A straight stretch, with the marker that is placed at its end. */
 export interface LayLeg {
@@ -117,4 +120,16 @@ export async function walkTrail(
   await startWalk(phone, options);
   await phone.device.followRoute(createRoute(steps));
   await stopWalk(phone.page);
+}
+
+/** Opens a phone on the detail of a 200 m trail that was laid 20 hours ago, with one dog. */
+export async function openPhoneAtTrack(
+  openPhone: (options: PhoneOptions) => Promise<Phone>,
+  trackFields: Parameters<typeof buildTrack>[0] = {},
+  { dogs = [buildDog()], ...options }: PhoneOptions & { dogs?: Dog[] } = {},
+): Promise<Phone> {
+  const track = buildTrack({ laidStart: Date.now() - 20 * MS_PER_HOUR, ...trackFields });
+  const phone = await openPhone({ ...options, records: { dogs, tracks: [track] } });
+  await openTrack(phone.page, track.name);
+  return phone;
 }

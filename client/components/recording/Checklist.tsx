@@ -7,7 +7,8 @@ import { ProgressBar } from "@/components/ProgressBar";
 import { SPACING } from "@/constants/theme";
 import { useUnits } from "@/hooks/useUnits";
 import type { Units } from "@/lib/domain/records";
-import { formatShortDistance } from "@/lib/format/units";
+import { formatCount } from "@/lib/format/labels";
+import { formatShortDistance, getShortDistanceFigure } from "@/lib/format/units";
 import type { ChecklistItem } from "@/lib/templates/checklist";
 
 interface ChecklistProps {
@@ -17,8 +18,9 @@ interface ChecklistProps {
 const MAX_TEXT_SCALE = 1.15;
 
 function describeItem({ target, actual, expected }: ChecklistItem, units: Units): string {
-  if (target === "lengthM") return formatShortDistance(expected, units);
-  return `${actual}/${expected} ${target === "cornerCount" ? "corners" : "beds"}`;
+  if (target === "lengthM")
+    return `${getShortDistanceFigure(actual, units).value}/${formatShortDistance(expected, units)}`;
+  return `${actual}/${formatCount(expected, target === "cornerCount" ? "corner" : "bed")}`;
 }
 
 const TARGET_LABELS = { lengthM: "Length", cornerCount: "Corners", woundBedCount: "Wound beds" };

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 
-import { AppText } from "@/components/AppText";
+import { AppText, type TextVariant } from "@/components/AppText";
 import { Icon, type IconName } from "@/components/icons/Icon";
 import { Touchable } from "@/components/Touchable";
 import { RADIUS, SIZE, SPACING } from "@/constants/theme";
@@ -13,6 +13,7 @@ interface GloveButtonProps {
   icon: IconName;
   fill: string;
   tint: string;
+  labelVariant?: TextVariant;
   /** How many times it has been used in this recording. */
   count?: number;
   /** Under the touch lock, only a long press acts. */
@@ -29,6 +30,7 @@ export function GloveButton({
   icon,
   fill,
   tint,
+  labelVariant = "captionStrong",
   count = 0,
   isLocked = false,
   onPress,
@@ -39,7 +41,7 @@ export function GloveButton({
   const content = (
     <>
       <Icon name={icon} size={26} tint={tint} />
-      <AppText {...textProps} variant="captionStrong" align="center" style={{ color: tint }}>
+      <AppText {...textProps} variant={labelVariant} align="center" style={{ color: tint }}>
         {label}
       </AppText>
       {count > 0 && (

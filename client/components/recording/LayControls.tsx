@@ -21,6 +21,9 @@ interface LayControlsProps {
   touchLock: TouchLock;
 }
 
+/** These share a row with Finish, which must stand apart from them. */
+const QUIET_KINDS: MarkerKind[] = ["stop", "other"];
+
 export function LayControls({ markers, touchLock }: LayControlsProps): ReactElement {
   const { colors } = useTheme();
   const { feedback } = useServices();
@@ -31,12 +34,13 @@ export function LayControls({ markers, touchLock }: LayControlsProps): ReactElem
   const hint = isLocked ? "Locked. Hold a marker to place it." : null;
 
   function renderMarkerButton(kind: MarkerKind): ReactElement {
+    const isQuiet = QUIET_KINDS.includes(kind);
     return (
       <GloveButton
         label={MARKER_KIND_LABELS[kind]}
         icon={kind}
-        fill={MARKER_COLORS[kind]}
-        tint={ON_MARKER_COLOR}
+        fill={isQuiet ? colors.raised : MARKER_COLORS[kind]}
+        tint={isQuiet ? colors.text : ON_MARKER_COLOR}
         count={markers.filter((marker) => marker.kind === kind).length}
         isLocked={isLocked}
         onPress={() => {

@@ -24,14 +24,13 @@ export function LayDraftNotices({
   const problem = getDraftProblem(draft);
   const gapCount = findGaps(draft.path).length;
   const minLength = formatShortDistance(MIN_TRACK_LENGTH_M, units);
-  const length = formatShortDistance(Math.floor(draft.lengthM), units);
   return (
     <>
       {problem === "too_short" && (
         <Notice
           tone="danger"
           title="Too short to save"
-          message={`A trail must be at least ${minLength} long. This one is ${length}.`}
+          message={`A trail must be at least ${minLength} long. Continue laying, or discard it.`}
         />
       )}
       {problem === "no_marker" && (

@@ -27,7 +27,7 @@ function LiveFigure({ figure, isLarge }: { figure: Figure; isLarge?: boolean }):
       accessible
       role="group"
       aria-label={[`${label}:`, value, unit].filter(Boolean).join(" ")}
-      style={isLarge ? styles.largeFigure : styles.smallFigure}
+      style={isLarge && styles.largeFigure}
     >
       <AppText
         variant={isLarge ? "live" : "figure"}
@@ -42,7 +42,13 @@ function LiveFigure({ figure, isLarge }: { figure: Figure; isLarge?: boolean }):
           </AppText>
         )}
       </AppText>
-      <AppText variant="label" color="textSecondary" numberOfLines={1} allowFontScaling={false}>
+      <AppText
+        variant="label"
+        color="textSecondary"
+        numberOfLines={1}
+        allowFontScaling={false}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </View>
@@ -73,6 +79,7 @@ export function LiveFigures({ live, figure }: LiveFiguresProps): ReactElement {
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: SPACING.sm, marginTop: SPACING.xs },
   largeFigure: { flex: 1 },
-  column: { minWidth: 116, gap: 2, paddingLeft: SPACING.lg, borderLeftWidth: 1 },
-  smallFigure: { justifyContent: "center" },
+  column: { minWidth: 112, gap: 6, paddingLeft: SPACING.lg, borderLeftWidth: 1 },
+  // Closes the line spacing, so that a label sits nearer to its own value than to the next.
+  label: { marginTop: -3 },
 });

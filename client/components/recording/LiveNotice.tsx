@@ -44,8 +44,7 @@ const NOTICES: Record<Exclude<LiveIssue, "no_access" | "paused">, NoticeText> = 
   screen_on_only: {
     tone: "warning",
     icon: "sun",
-    title: "Keep the screen on",
-    message: "Without “always” location, recording pauses when the phone locks.",
+    message: "Keep the screen on. Recording pauses when the phone locks.",
   },
 };
 

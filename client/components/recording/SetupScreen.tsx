@@ -4,9 +4,9 @@ import { Button } from "@/components/Button";
 import { Notice } from "@/components/Notice";
 import { Screen } from "@/components/Screen";
 import { useServices } from "@/contexts/ServicesContext";
-import { UserFacingError } from "@/lib/errors";
 import { useLocationAccess } from "@/hooks/recording/useLocationAccess";
 import { useSignalPreview } from "@/hooks/recording/useSignalPreview";
+import { UserFacingError } from "@/lib/errors";
 import type { RecordingSettings } from "@/lib/recording/types";
 
 import { ACCESS_TITLES, AccessNotice } from "./AccessNotice";

@@ -5,7 +5,7 @@ import { Button } from "@/components/Button";
 import { EVENT_ICONS } from "@/components/map/Pin";
 import { PIN_COLORS } from "@/constants/mapColors";
 import { useServices } from "@/contexts/ServicesContext";
-import { useRecorder } from "@/hooks/recording/useRecorder";
+import { useRecorder, useRecorderState } from "@/hooks/recording/useRecorder";
 import type { TouchLock } from "@/hooks/recording/useTouchLock";
 import type { Track, WalkEventKind } from "@/lib/domain/records";
 import type { LiveRecording } from "@/lib/recording/state";
@@ -24,6 +24,7 @@ interface WalkControlsProps {
 export function WalkControls({ live, track, touchLock }: WalkControlsProps): ReactElement {
   const { feedback } = useServices();
   const recorder = useRecorder();
+  const hasSaveError = useRecorderState((state) => state.hasSaveError);
   const { isLocked, unlock } = touchLock;
 
   function renderEventButton(kind: WalkEventKind): ReactElement {
@@ -35,6 +36,7 @@ export function WalkControls({ live, track, touchLock }: WalkControlsProps): Rea
         tint={PIN_COLORS.content}
         count={live.events.filter((event) => event.kind === kind).length}
         isLocked={isLocked}
+        labelVariant="smallStrong"
         onPress={() => {
           recorder.session?.addEvent(kind);
           feedback.playHaptic("heavy");
@@ -48,8 +50,7 @@ export function WalkControls({ live, track, touchLock }: WalkControlsProps): Rea
     return recorder.stop();
   }
 
-  // A walk that has stopped is still here only while it cannot be written.
-  if (live.recording.stop && live.hasPendingWrites) {
+  if (hasSaveError) {
     return <Button label="Save the walk" size="large" icon="refresh-cw" onPress={stopWalk} />;
   }
   return (

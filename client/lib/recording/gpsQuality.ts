@@ -1,3 +1,4 @@
+import { MAX_ACCURACY_M } from "@/lib/analysis/fixFilter";
 import type { EpochMs } from "@/lib/domain/geometry";
 import { MS_PER_SECOND } from "@/lib/domain/time";
 
@@ -18,4 +19,9 @@ export function getGpsQuality(signal: GpsSignal | null, now: EpochMs): GpsQualit
   // iOS reports a negative accuracy for a position that is invalid.
   if (signal.accM < 0 || now - signal.receivedAt > SIGNAL_TIMEOUT_MS) return "lost";
   return signal.accM <= MAX_GOOD_ACCURACY_M ? "good" : "poor";
+}
+
+/** Whether fixes are arriving that are accurate enough to record. */
+export function isSignalUsable(signal: GpsSignal | null, now: EpochMs): boolean {
+  return signal !== null && getGpsQuality(signal, now) !== "lost" && signal.accM <= MAX_ACCURACY_M;
 }

@@ -1,7 +1,6 @@
-import { MAX_ACCURACY_M } from "@/lib/analysis/fixFilter";
 import type { EpochMs } from "@/lib/domain/geometry";
 
-import { getGpsQuality } from "./gpsQuality";
+import { getGpsQuality, isSignalUsable } from "./gpsQuality";
 import { getAccessProblem } from "./locationAccess";
 import type { RecorderState } from "./state";
 
@@ -19,13 +18,13 @@ export type LiveIssue =
 export function getLiveIssue(state: RecorderState, now: EpochMs): LiveIssue | null {
   const { live, access, signal } = state;
   if (!live) return null;
-  if (live.hasPendingWrites) return "write_failure";
+  if (live.hasPendingWrites || state.hasSaveError) return "write_failure";
   if (access && getAccessProblem(access)) return "no_access";
   if (state.hasLocationError) return "location_error";
   if (state.pausedAt) return "paused";
   if (!signal) return "gps_waiting";
   if (getGpsQuality(signal, now) === "lost") return "gps_lost";
-  if (signal.accM > MAX_ACCURACY_M) return "gps_inaccurate";
+  if (!isSignalUsable(signal, now)) return "gps_inaccurate";
   const isWalk = live.recording.settings.kind === "walk";
   return isWalk && state.locationMode === "screen_on" ? "screen_on_only" : null;
 }

@@ -10,6 +10,7 @@ import { Alerts } from "./alerts";
 import { type FinishedLay, finishLay } from "./finishLay";
 import { finishWalk } from "./finishWalk";
 import { LocationControl } from "./locationControl";
+import { OperationQueue } from "./operationQueue";
 import { announceDistance, applyAutomaticStop, recordReveal } from "./rules";
 import { RecordingSession } from "./session";
 import { createRecorderStore, IDLE_STATE } from "./state";
@@ -29,10 +30,9 @@ export class Recorder {
   readonly store = createRecorderStore();
   session: RecordingSession | null = null;
   private account: OpenAccount | null = null;
-  private queue: Promise<unknown> = Promise.resolve();
+  private readonly queue = new OperationQueue((error) => this.reportWriteFailure(error));
   /** Fixes wait here until the database has opened. */
   private incomingFixes: Fix[] = [];
-  private hasFailed = false;
   private readonly alerts: Alerts;
   private readonly location: LocationControl;
 
@@ -47,7 +47,7 @@ export class Recorder {
   /** Stores `fixes`, and resolves once voice and auto-end have acted on them. Never rejects. */
   async handleFixes(fixes: readonly Fix[]): Promise<void> {
     this.incomingFixes = this.incomingFixes.concat(fixes);
-    await this.runUnattended(async () => {
+    await this.queue.runUnattended(async () => {
       if (!this.account) await this.loadAccount();
       const { session } = this;
       const newFixes = this.incomingFixes.splice(0);
@@ -65,7 +65,7 @@ export class Recorder {
 
   /** Loads the signed-in account's recording, and stops location updates if there is none. */
   open(): Promise<void> {
-    return this.runUnattended(async () => {
+    return this.queue.runUnattended(async () => {
       await this.loadAccount();
       await this.settle();
     });
@@ -73,13 +73,13 @@ export class Recorder {
 
   /** Catches up with changed permissions, the time limit and failed writes. Never rejects. */
   refresh(): Promise<void> {
-    return this.runUnattended(async () => {
+    return this.queue.runUnattended(async () => {
       if (this.account) await this.settle();
     });
   }
 
   start(settings: RecordingSettings): Promise<void> {
-    return this.enqueue(async () => {
+    return this.queue.run(async () => {
       const database = (await this.loadAccount())?.database;
       if (!database) throw new Error("Recorder.start needs an active user id, got null");
       if (this.session) throw new UserFacingError("Finish the current recording first.");
@@ -97,21 +97,21 @@ export class Recorder {
 
   /** Continues an interrupted recording, or a lay that was finished too early. */
   resume(): Promise<void> {
-    return this.enqueue(async () => {
+    return this.queue.run(async () => {
       const { session } = this;
       if (!session) return;
       const { live, signal } = this.store.getState();
       const wasRunning = signal !== null && session.recording.stop === null;
       const pausedAt = wasRunning ? null : (live?.position ?? null);
       if (session.recording.stop) session.update({ stop: null });
-      this.store.setState({ isInterrupted: false, pausedAt });
+      this.store.setState({ isInterrupted: false, hasSaveError: false, pausedAt });
       await this.settle();
     });
   }
 
   /** A walk goes to review. A lay stays until `saveLay`, `resume` or `discard`. */
   stop(): Promise<void> {
-    return this.enqueue(async () => {
+    return this.queue.run(async () => {
       const { session } = this;
       if (session && !session.recording.stop) {
         const t = Math.max(this.services.clock.now(), session.fixLog.newestTime);
@@ -133,7 +133,7 @@ export class Recorder {
 
   /** For sign-out: stops location updates and leaves the recording on disk. */
   suspend(): Promise<void> {
-    return this.enqueue(async () => {
+    return this.queue.run(async () => {
       this.session?.retryWrites();
       this.account = null;
       this.resetState();
@@ -147,27 +147,7 @@ export class Recorder {
 
   markWalkSeen(): Promise<void> {
     this.store.setState({ unseenWalkId: null });
-    return this.runUnattended(() => clearUnseenWalkId(this.services.keyValue));
-  }
-
-  private enqueue(operation: () => Promise<void>): Promise<void> {
-    const result = this.queue.then(operation);
-    // The caller gets the rejection; the queue only waits for the operation to end.
-    this.queue = Promise.allSettled([result]);
-    return result;
-  }
-
-  /** For operations that no screen awaits. The user is alerted once per run of failures. */
-  private runUnattended(operation: () => Promise<void>): Promise<void> {
-    return this.enqueue(async () => {
-      try {
-        await operation();
-        this.hasFailed = false;
-      } catch (error) {
-        if (!this.hasFailed) this.reportWriteFailure(error);
-        this.hasFailed = true;
-      }
-    });
+    return this.queue.runUnattended(() => clearUnseenWalkId(this.services.keyValue));
   }
 
   private reportWriteFailure(error: unknown): void {
@@ -208,7 +188,7 @@ export class Recorder {
   }
 
   private closeSession(write: (database: AccountDatabase) => void): Promise<void> {
-    return this.enqueue(async () => {
+    return this.queue.run(async () => {
       if (!this.session) return;
       write(this.session.database);
       this.resetState();
@@ -221,22 +201,28 @@ export class Recorder {
     this.store.setState({ ...IDLE_STATE, unseenWalkId });
   }
 
-  /** Brings location updates and the disk in line with the recording's state. */
+  /** Brings the disk and location updates in line with the recording's state. */
   private async settle(): Promise<void> {
-    const { session, services } = this;
+    const { session } = this;
     session?.retryWrites();
-    if (session) applyAutomaticStop(session, this.alerts, services.clock.now());
+    if (session) applyAutomaticStop(session, this.alerts, this.services.clock.now());
     try {
-      if (session?.recording.stop && session.recording.settings.kind === "walk") {
-        const { id, settings } = session.recording;
-        await storeUnseenWalkId(services.keyValue, id);
-        finishWalk(session.database, session.getData(), settings, services.clock.now());
-        this.resetState(id);
-      }
+      if (session?.recording.stop) await this.saveIfWalk(session);
+    } catch (error) {
+      this.store.setState({ hasSaveError: true });
+      throw error;
     } finally {
       // Last, because the system may end a background process once its updates stop.
       await this.location.update();
     }
+  }
+
+  private async saveIfWalk(session: RecordingSession): Promise<void> {
+    const { id, settings } = session.recording;
+    if (settings.kind !== "walk") return;
+    finishWalk(session.database, session.getData(), settings, this.services.clock.now());
+    this.resetState(id);
+    await storeUnseenWalkId(this.services.keyValue, id);
   }
 }
 

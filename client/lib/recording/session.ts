@@ -41,6 +41,7 @@ export class RecordingSession {
   private markers: readonly Marker[];
   private events: readonly WalkEvent[];
   private readonly writes: WriteQueue;
+  private readonly insertFixes: (fixes: readonly Fix[]) => void;
 
   constructor(
     data: RecordingData,
@@ -54,6 +55,7 @@ export class RecordingSession {
       loadAutoEndTarget(this.database, data.recording),
     );
     this.fixLog.add(data.fixes);
+    this.insertFixes = queries.prepareFixInsert(this.database);
     this.writes = new WriteQueue(options.onWriteFailure);
   }
 
@@ -63,7 +65,7 @@ export class RecordingSession {
 
   addFixes(fixes: readonly Fix[]): void {
     const newFixes = this.fixLog.add(fixes);
-    if (newFixes.length > 0) this.commit(() => queries.insertFixes(this.database, newFixes));
+    if (newFixes.length > 0) this.commit(() => this.insertFixes(newFixes));
   }
 
   update(fields: Partial<Omit<Recording, "id" | "start">>): void {

@@ -31,6 +31,8 @@ export interface RecorderState {
   locationMode: LocationMode;
   /** The phone refused to start or stop location updates. */
   hasLocationError: boolean;
+  /** The walk has stopped, but could not be stored as a walk in review. */
+  hasSaveError: boolean;
   /** The last recorded position before recording paused, until the user dismisses it. */
   pausedAt: Fix | null;
   /** A walk that has ended and whose result the user has not been shown. */
@@ -46,6 +48,7 @@ export const IDLE_STATE: RecorderState = {
   access: null,
   locationMode: "off",
   hasLocationError: false,
+  hasSaveError: false,
   pausedAt: null,
   unseenWalkId: null,
 };

@@ -4,8 +4,11 @@ import { getWalkRow } from "@/lib/storage/rows";
 // A walk can end in a pocket, and the process can be gone by the time the app is opened.
 const UNSEEN_WALK_KEY = "recording.unseenWalkId";
 
+/** A failure is only logged: the walk itself is saved, and is listed as waiting for review. */
 export function storeUnseenWalkId(keyValue: KeyValueStorage, walkId: string): Promise<void> {
-  return keyValue.setItem(UNSEEN_WALK_KEY, walkId);
+  return keyValue
+    .setItem(UNSEEN_WALK_KEY, walkId)
+    .catch((error: unknown) => console.warn(`${UNSEEN_WALK_KEY} could not be stored`, error));
 }
 
 export function clearUnseenWalkId(keyValue: KeyValueStorage): Promise<void> {

@@ -1,4 +1,4 @@
-import { eq } from "drizzle-orm";
+import { eq, sql } from "drizzle-orm";
 
 import type { Fix } from "@/lib/domain/geometry";
 import type { Marker, WalkEvent } from "@/lib/domain/records";
@@ -40,13 +40,27 @@ export function upsertRecording(database: Database, recording: Recording): void 
     .run();
 }
 
-export function insertFixes(database: Database, fixes: readonly Fix[]): void {
-  // Row by row, because a late batch can exceed SQLite's limit on bound parameters.
-  database.transaction((transaction) => {
-    for (const fix of fixes) {
-      transaction.insert(recordingFixes).values(fix).onConflictDoNothing().run();
-    }
-  });
+/** Returns a function that stores fixes. It runs every second, so its statement is built once. */
+export function prepareFixInsert(database: Database): (fixes: readonly Fix[]) => void {
+  const statement = database
+    .insert(recordingFixes)
+    .values({
+      t: sql.placeholder("t"),
+      lat: sql.placeholder("lat"),
+      lon: sql.placeholder("lon"),
+      accM: sql.placeholder("accM"),
+      alt: sql.placeholder("alt"),
+      speedMps: sql.placeholder("speedMps"),
+    })
+    .onConflictDoNothing()
+    .prepare();
+  const insertFix = ({ alt, speedMps, ...fix }: Fix): unknown =>
+    statement.run({ ...fix, alt: alt ?? null, speedMps: speedMps ?? null });
+
+  return (fixes) => {
+    if (fixes.length === 1) insertFix(fixes[0]);
+    else database.transaction(() => fixes.forEach(insertFix));
+  };
 }
 
 export function upsertMarker(database: Database, marker: Marker): void {

@@ -66,7 +66,7 @@ function LaySetupForm(): ReactElement {
     >
       <Notice
         icon="sun"
-        message="Keep Spoorline open while you lay. The screen stays on, and recording pauses if you leave the app."
+        message="The screen stays on while you lay. Recording pauses if you leave the app."
       />
       <TrackFields control={control} />
       <TemplateField

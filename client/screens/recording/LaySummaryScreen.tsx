@@ -95,7 +95,7 @@ function LaySummary({ session, settings }: LaySummaryProps): ReactElement {
           <SwitchRow
             icon="flag"
             title="Add an end marker"
-            subtitle="So that a walk can end there by itself"
+            subtitle="Lets a walk end by itself"
             value={editor.hasEndMarker}
             onChange={editor.setHasEndMarker}
           />

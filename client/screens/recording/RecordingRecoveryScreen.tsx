@@ -24,7 +24,7 @@ export function RecordingRecoveryScreen(): ReactElement | null {
   const lastFixTime = live.position?.t ?? start;
   const message = isReceivingFixes
     ? "Spoorline was closed, but your walk is still being recorded."
-    : `Spoorline was closed while recording. Everything up to ${formatClockTime(lastFixTime)} is kept.`;
+    : "Spoorline was closed while recording. Everything up to then is kept.";
   return (
     <Screen
       title={isWalk ? "Unfinished walk" : "Unfinished trail"}

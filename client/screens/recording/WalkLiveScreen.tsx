@@ -6,8 +6,11 @@ import { useDog, useTrack } from "@/hooks/data/records";
 import { useRecorderState } from "@/hooks/recording/useRecorder";
 import { useTouchLock } from "@/hooks/recording/useTouchLock";
 import { useWalkLayers } from "@/hooks/recording/useWalkLayers";
+import { useNow } from "@/hooks/useNow";
 import { useUnits } from "@/hooks/useUnits";
+import { MS_PER_SECOND } from "@/lib/domain/time";
 import { getSpeedFigure } from "@/lib/format/units";
+import { isSignalUsable } from "@/lib/recording/gpsQuality";
 import type { LiveRecording } from "@/lib/recording/state";
 import type { WalkSettings } from "@/lib/recording/types";
 
@@ -22,6 +25,9 @@ function WalkLive({ live, settings }: WalkLiveProps): ReactElement {
   const track = useTrack(settings.trackId).data;
   const dog = useDog(settings.dogId).data;
   const layers = useWalkLayers(track, settings.corridorM, live.polylines);
+  const now = useNow(MS_PER_SECOND);
+  const isSpeedKnown = useRecorderState(({ signal }) => isSignalUsable(signal, now));
+  const speed = isSpeedKnown ? getSpeedFigure(live.speedMps, units) : { value: "–" };
   const mapSummary = track?.hidden
     ? "Map with the start and your walk so far. The trail is hidden."
     : "Map of the trail and your walk so far.";
@@ -29,7 +35,7 @@ function WalkLive({ live, settings }: WalkLiveProps): ReactElement {
     <LiveLayout
       title={dog?.name ?? "Walking"}
       live={live}
-      figure={{ label: "Speed", ...getSpeedFigure(live.speedMps, units) }}
+      figure={{ label: "Speed", ...speed }}
       layers={layers}
       mapSummary={mapSummary}
       touchLock={touchLock}

@@ -27,7 +27,7 @@ import {
 } from "@/lib/recording/walkSetup";
 import type { ScreenProps } from "@/navigation/types";
 
-const TITLE = "Walk the trail";
+const TITLE = "New walk";
 
 function WalkSetupForm({ records }: { records: WalkSetupRecords }): ReactElement {
   const { track, dogs } = records;
