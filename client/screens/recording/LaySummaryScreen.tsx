@@ -65,7 +65,7 @@ function LaySummary({ session, settings }: LaySummaryProps): ReactElement {
           label="Continue"
           accessibilityLabel="Continue laying"
           variant={problem ? "primary" : "secondary"}
-          onPress={() => recorder.resume()}
+          onPress={handleSubmit(() => recorder.resume())}
           style={styles.action}
         />
       )}
