@@ -9,6 +9,8 @@ import type { GroupStatistics, ProgressMetric } from "@/lib/analysis/progress";
 import { formatCount } from "@/lib/format/labels";
 import { formatMetric, METRIC_LABELS } from "@/lib/format/progress";
 
+import { getMetricColor } from "./metricColor";
+
 interface BreakdownCardProps {
   /** Follows the metric's name: "by trail age". */
   dimension: string;
@@ -37,7 +39,7 @@ export function BreakdownCard({ dimension, metric, groups }: BreakdownCardProps)
       <BarChart
         bars={bars}
         maxValue={metric === "maxDevM" ? undefined : 100}
-        color={colors.success}
+        color={colors[getMetricColor(metric)]}
         summary={[title, ...readings].join(". ")}
       />
     </Card>

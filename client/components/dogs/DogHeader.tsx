@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
+import { Icon } from "@/components/icons/Icon";
 import { ContourLines } from "@/components/tracks/ContourLines";
 import { BRAND, RADIUS, SPACING } from "@/constants/theme";
 import { useServices } from "@/contexts/ServicesContext";
@@ -10,8 +11,6 @@ import { FixedTheme } from "@/contexts/ThemeContext";
 import { useDogPhoto } from "@/hooks/data/useDogPhoto";
 import type { Dog } from "@/lib/domain/records";
 import { describeDog } from "@/lib/format/dog";
-
-import { DogPortrait } from "./DogPortrait";
 
 interface DogHeaderProps {
   dog: Dog;
@@ -32,8 +31,12 @@ export function DogHeader({ dog }: DogHeaderProps): ReactElement {
         )}
         <View style={styles.caption}>
           <ContourLines />
-          {!photoUri && <DogPortrait photoUri={null} size={72} />}
-          <View style={styles.text}>
+          {!photoUri && (
+            <View style={styles.emblem}>
+              <Icon name="dog" color="onAction" size={34} />
+            </View>
+          )}
+          <View>
             <AppText variant="title" role="heading">
               {dog.name}
             </AppText>
@@ -49,12 +52,15 @@ const styles = StyleSheet.create({
   header: { borderRadius: RADIUS.card, backgroundColor: BRAND.green, overflow: "hidden" },
   photo: { width: "100%", aspectRatio: 16 / 10 },
   caption: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: SPACING.lg,
+    gap: SPACING.md,
     paddingHorizontal: SPACING.xl,
     paddingVertical: SPACING.lg,
     overflow: "hidden",
   },
-  text: { flex: 1 },
+  emblem: {
+    alignSelf: "flex-start",
+    padding: SPACING.md,
+    borderRadius: RADIUS.pill,
+    backgroundColor: BRAND.gold,
+  },
 });

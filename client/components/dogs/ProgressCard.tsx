@@ -1,11 +1,14 @@
 import { type ReactElement, useMemo } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Card } from "@/components/Card";
+import { ProgressBar } from "@/components/ProgressBar";
+import { SPACING } from "@/constants/theme";
 import { useUnits } from "@/hooks/useUnits";
 import { isRateMetric, type ProgressMetric, type ProgressWalk } from "@/lib/analysis/progress";
-import { buildProgressSeries } from "@/lib/analysis/progressSeries";
+import { buildProgressSeries, MIN_TREND_WALK_COUNT } from "@/lib/analysis/progressSeries";
+import { formatCount } from "@/lib/format/labels";
 import { describeProgress, describeProgressLines, METRIC_LABELS } from "@/lib/format/progress";
 
 import { ProgressChart } from "./ProgressChart";
@@ -20,33 +23,44 @@ export function ProgressCard({ walks, metric }: ProgressCardProps): ReactElement
   const units = useUnits();
   const series = useMemo(() => buildProgressSeries(walks, metric), [walks, metric]);
   const title = METRIC_LABELS[metric].long;
-  const description = describeProgress(series, metric, units);
-  // A rate is 0% or 100% for a single walk, so only its moving average is worth plotting.
+  const { figure, context } = describeProgress(series, metric, units);
+  const missingWalkCount = MIN_TREND_WALK_COUNT - walks.length;
+  // A rate is 0% or 100% for a single walk, so only its running average is worth plotting.
   const lines = isRateMetric(metric)
     ? { points: series.trend }
     : { points: series.points, trend: series.trend };
+  const hasChart = lines.points.length > 1 || series.trend.length > 0;
   return (
     <Card>
-      <View>
-        <AppText variant="bodyStrong" role="heading">
-          {title}
-        </AppText>
-        <AppText variant="small" color="textSecondary">
-          {description}
+      <AppText variant="bodyStrong" role="heading">
+        {title}
+      </AppText>
+      <View style={styles.headline}>
+        <AppText variant="display">{figure}</AppText>
+        <AppText variant="caption" color="textSecondary" style={styles.context}>
+          {context}
         </AppText>
       </View>
-      {lines.points.length > 0 && (
-        <>
-          <ProgressChart
-            {...lines}
-            metric={metric}
-            summary={`${title} over time. ${description}`}
-          />
-          <AppText variant="caption" color="textSecondary">
-            {describeProgressLines(series, metric)}
-          </AppText>
-        </>
+      {hasChart && (
+        <ProgressChart
+          {...lines}
+          metric={metric}
+          summary={`${title} over time: ${figure} ${context}`}
+        />
       )}
+      {missingWalkCount > 0 && (
+        <ProgressBar label="Walks towards a trend" fraction={walks.length / MIN_TREND_WALK_COUNT} />
+      )}
+      <AppText variant="caption" color="textSecondary">
+        {missingWalkCount > 0
+          ? `${formatCount(missingWalkCount, "more walk")} until a trend shows`
+          : describeProgressLines(series, metric)}
+      </AppText>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  headline: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
+  context: { flex: 1 },
+});

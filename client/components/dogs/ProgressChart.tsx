@@ -7,13 +7,15 @@ import { useUnits } from "@/hooks/useUnits";
 import type { ProgressMetric } from "@/lib/analysis/progress";
 import type { ProgressPoint } from "@/lib/analysis/progressSeries";
 import { MS_PER_DAY } from "@/lib/domain/time";
-import { formatMonth, formatShortDate } from "@/lib/format/time";
+import { formatShortDate } from "@/lib/format/time";
 import {
   formatNumber,
   formatPercent,
   getShortDistanceUnit,
   toShortDistance,
 } from "@/lib/format/units";
+
+import { getMetricColor } from "./metricColor";
 
 interface ProgressChartProps {
   metric: ProgressMetric;
@@ -26,12 +28,12 @@ interface ProgressChartProps {
 /** Keeps the time axis wide enough for a tick per day, also around a single walk. */
 const TIME_MARGIN_MS = 2 * MS_PER_DAY;
 const MAX_SPAN_FOR_DAY_TICKS_MS = 180 * MS_PER_DAY;
-const MAX_DOT_COUNT = 40;
+const MAX_DOT_COUNT = 24;
 const MIN_DISTANCE_AXIS_MAX = 20;
 
 function formatMonthTick(t: number): string {
   const date = new Date(t);
-  return date.getMonth() === 0 ? String(date.getFullYear()) : formatMonth(t);
+  return date.getMonth() === 0 ? String(date.getFullYear()) : formatShortDate(t);
 }
 
 export function ProgressChart({
@@ -55,7 +57,7 @@ export function ProgressChart({
       summary={summary}
       points={points.map(toChartPoint)}
       trend={trend?.map(toChartPoint)}
-      color={colors.success}
+      color={colors[getMetricColor(metric)]}
       height={176}
       hasArea
       hasDots={points.length <= MAX_DOT_COUNT}

@@ -1,9 +1,5 @@
 import { isRateMetric, type ProgressMetric } from "@/lib/analysis/progress";
-import {
-  MIN_TREND_WALK_COUNT,
-  type ProgressSeries,
-  TREND_WINDOW_WALK_COUNT,
-} from "@/lib/analysis/progressSeries";
+import { type ProgressSeries, TREND_WINDOW_WALK_COUNT } from "@/lib/analysis/progressSeries";
 import type { Units } from "@/lib/domain/records";
 
 import { formatCount } from "./labels";
@@ -38,23 +34,22 @@ export function formatAgeBand(minAgeH: number, maxAgeH: number | null): string {
   return minAgeH === 0 ? `Under ${maxAgeH}\u00A0h` : `${minAgeH}–${maxAgeH}\u00A0h`;
 }
 
-/** States the recent change, or the mean while there are too few walks to compare. */
+/** The recent mean and its change, or the overall mean while there are too few walks to compare. */
 export function describeProgress(
   { change, mean, walkCount }: ProgressSeries,
   metric: ProgressMetric,
   units: Units,
-): string {
+): { figure: string; context: string } {
   if (!change) {
-    const figure = `${formatMetric(mean, metric, units)} in ${formatCount(walkCount, "walk")}.`;
-    if (walkCount >= MIN_TREND_WALK_COUNT) return figure;
-    return `${figure} A trend takes ${MIN_TREND_WALK_COUNT} walks.`;
+    const context = `in ${formatCount(walkCount, "walk")}`;
+    return { figure: formatMetric(mean, metric, units), context };
   }
-  const recent = formatMetric(change.recent, metric, units);
+  const figure = formatMetric(change.recent, metric, units);
   const previous = formatMetric(change.previous, metric, units);
   const direction = change.recent > change.previous ? "up from" : "down from";
-  const comparison = recent === previous ? "the same as" : `${direction} ${previous}`;
+  const comparison = figure === previous ? "the same as" : `${direction} ${previous}`;
   const count = change.walkCount;
-  return `${recent} in the last ${count} walks, ${comparison} in the ${count} before.`;
+  return { figure, context: `in the last ${count} walks, ${comparison} in the ${count} before` };
 }
 
 /** The legend of a progress chart. */

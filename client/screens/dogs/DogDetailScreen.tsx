@@ -15,6 +15,7 @@ import { SPACING } from "@/constants/theme";
 import { useDog, useWalks } from "@/hooks/data/records";
 import { useBottomInset } from "@/hooks/useBottomInset";
 import type { Dog } from "@/lib/domain/records";
+import { DEFAULT_PAGE_SIZE } from "@/lib/storage/paging";
 import type { ScreenProps } from "@/navigation/types";
 
 function DogDetail({ dog }: { dog: Dog }): ReactElement {
@@ -50,7 +51,8 @@ function DogDetail({ dog }: { dog: Dog }): ReactElement {
         data={walks.data}
         keyExtractor={(walk) => walk.id}
         renderItem={({ item }) => <WalkCard walk={item} title={item.trackName} />}
-        initialNumToRender={4}
+        // A fast scroll past the tall header can otherwise end on rows that are not yet measured.
+        initialNumToRender={DEFAULT_PAGE_SIZE}
         onEndReached={walks.loadMore}
         ListHeaderComponent={
           <View style={styles.header}>

@@ -1,31 +1,29 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { StackActions, useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { useForm } from "react-hook-form";
+import { Controller, useForm } from "react-hook-form";
 
 import { Button } from "@/components/Button";
 import { BirthDateField } from "@/components/dogs/BirthDateField";
 import { DeleteDogRow } from "@/components/dogs/DeleteDogRow";
 import { DogPhotoField } from "@/components/dogs/DogPhotoField";
 import { FormTextField } from "@/components/FormTextField";
+import { LineLengthField } from "@/components/recording/LineLengthField";
 import { RecordLoader } from "@/components/RecordLoader";
 import { Screen } from "@/components/Screen";
 import { useDog } from "@/hooks/data/records";
 import { useSaveDog } from "@/hooks/dogs/useSaveDog";
-import { useUnits } from "@/hooks/useUnits";
 import { useUnsavedChangesGuard } from "@/hooks/useUnsavedChangesGuard";
 import type { Dog } from "@/lib/domain/records";
-import { getShortDistanceUnit } from "@/lib/format/units";
-import { createDogFormSchema, type DogFormValues, toDogFormInput } from "@/lib/forms/dogForm";
+import { dogFormSchema, type DogFormValues, toDogFormInput } from "@/lib/forms/dogForm";
 import type { ScreenProps } from "@/navigation/types";
 
 function DogForm({ dog }: { dog: Dog | null }): ReactElement {
   const navigation = useNavigation();
-  const units = useUnits();
   const saveDog = useSaveDog(dog);
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(createDogFormSchema(units)),
-    defaultValues: toDogFormInput(dog, units),
+    resolver: zodResolver(dogFormSchema),
+    defaultValues: toDogFormInput(dog),
   });
   const { isDirty, dirtyFields, isSubmitSuccessful } = formState;
   const allowLeave = useUnsavedChangesGuard(isDirty);
@@ -52,13 +50,12 @@ function DogForm({ dog }: { dog: Dog | null }): ReactElement {
       <FormTextField control={control} name="name" label="Name" autoCapitalize="words" />
       <FormTextField control={control} name="breed" label="Breed (optional)" />
       <BirthDateField control={control} />
-      <FormTextField
+      <Controller
         control={control}
         name="lineLengthM"
-        label="Line length (optional)"
-        hint="How far behind the dog you walk, which helps to tell where it stopped. Enter 0 if the phone is with the dog."
-        inputMode="decimal"
-        suffix={getShortDistanceUnit(units)}
+        render={({ field }) => (
+          <LineLengthField lineLengthM={field.value} onChange={field.onChange} />
+        )}
       />
       {dog && <DeleteDogRow dog={dog} onDeleted={returnToDogList} />}
     </Screen>

@@ -39,7 +39,7 @@ function ProgressReport({ walks }: { walks: ProgressWalk[] }): ReactElement {
 
 function DogProgress({ dog }: { dog: Dog }): ReactElement {
   const walks = useProgressWalks(dog.id);
-  const title = `${dog.name}’s progress`;
+  const title = `Progress · ${dog.name}`;
   if (walks.data?.length) {
     return (
       <Screen title={title} isScrollable={false}>
