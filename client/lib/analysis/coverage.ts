@@ -1,5 +1,6 @@
 import Flatbush from "flatbush";
 
+import { createBoxSearch } from "./boxSearch";
 import type { PlanarPoint } from "./projection";
 import { interpolateSegment, type Trail } from "./trail";
 
@@ -54,13 +55,13 @@ export function createCoverage(trail: Trail, corridorM: number): Coverage {
   for (let start = 0; start < samples.length; start += SAMPLES_PER_BLOCK) {
     unheldByBlock.push(samples.slice(start, start + SAMPLES_PER_BLOCK));
   }
-  const blockIndex = indexBlocks(unheldByBlock);
+  const findBlocks = createBoxSearch(indexBlocks(unheldByBlock));
   let heldCount = 0;
 
   return {
-    addPoint({ x, y }) {
-      const blocks = blockIndex.search(x - corridorM, y - corridorM, x + corridorM, y + corridorM);
-      for (const block of blocks) {
+    addPoint(point) {
+      const { x, y } = point;
+      for (const block of findBlocks(point, corridorM)) {
         const unheld = unheldByBlock[block];
         if (unheld.length === 0) continue;
         unheldByBlock[block] = unheld.filter((sample) => {

@@ -3,11 +3,17 @@ import simplify from "simplify-js";
 
 import type { PlanarPoint } from "./projection";
 
-const INITIAL_TOLERANCE_M = 0.5;
+// The first tolerance grows with the excess of vertices, which saves passes on a long path.
+const MIN_INITIAL_TOLERANCE_M = 0.5;
+const MAX_INITIAL_TOLERANCE_M = 2.5;
 const TOLERANCE_GROWTH = 1.5;
 
 /** Douglas-Peucker is quadratic and deeply recursive on zigzags, so it runs on bounded chunks. */
-const CHUNK_SIZE = 512;
+const CHUNK_SIZE = 256;
+
+function countVertices(lines: readonly PlanarPoint[][]): number {
+  return sum(lines, (line) => line.length);
+}
 
 /** Keeps both ends of `line`, and returns the original vertex objects. */
 export function simplifyLine<Item extends PlanarPoint>(line: Item[], toleranceM: number): Item[] {
@@ -27,11 +33,12 @@ export function simplifyLines<Item extends PlanarPoint>(
   lines: Item[][],
   maxVertexCount: number,
 ): Item[][] {
+  const excessRatio = Math.max(countVertices(lines) / maxVertexCount, 1);
+  let toleranceM = Math.min(MIN_INITIAL_TOLERANCE_M * excessRatio, MAX_INITIAL_TOLERANCE_M);
   let simplified = lines;
-  let toleranceM = INITIAL_TOLERANCE_M;
   do {
     simplified = simplified.map((line) => simplifyLine(line, toleranceM));
     toleranceM *= TOLERANCE_GROWTH;
-  } while (sum(simplified, (line) => line.length) > maxVertexCount);
+  } while (countVertices(simplified) > maxVertexCount);
   return simplified;
 }

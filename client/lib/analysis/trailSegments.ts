@@ -1,5 +1,6 @@
 import Flatbush from "flatbush";
 
+import { type BoxSearch, createBoxSearch } from "./boxSearch";
 import { getPlanarDistanceM, interpolateNumber, type PlanarPoint } from "./projection";
 import type { Trail } from "./trail";
 import type { Vertex } from "./vertices";
@@ -29,8 +30,7 @@ export interface SegmentProjection {
 
 export interface SegmentIndex {
   segments: TrailSegment[];
-  /** Returns the indices of all segments within `radiusM` of `point`, and possibly a few more. */
-  findWithin(point: PlanarPoint, radiusM: number): number[];
+  findWithin: BoxSearch;
 }
 
 /** Returns the unit vector from `from` to `to`, or zero when they coincide. */
@@ -53,12 +53,13 @@ export function indexSegments({ vertices }: Trail): SegmentIndex {
     return { index, from, to, lengthM, direction: getDirection(from, to) };
   });
   boxes.finish();
+  const searchBoxes = createBoxSearch(boxes);
   return {
     segments,
-    findWithin: ({ x, y }, radiusM) =>
+    findWithin: (point, radiusM) =>
       radiusM <= MAX_BOX_SEARCH_RADIUS_M
-        ? boxes.search(x - radiusM, y - radiusM, x + radiusM, y + radiusM)
-        : boxes.neighbors(x, y, Infinity, radiusM),
+        ? searchBoxes(point, radiusM)
+        : boxes.neighbors(point.x, point.y, Infinity, radiusM),
   };
 }
 
