@@ -11,8 +11,8 @@ const LIGHT_MAP_COLORS = {
 export type MapColors = typeof LIGHT_MAP_COLORS;
 
 const DARK_MAP_COLORS: MapColors = {
-  groundCentre: "#1D3A28",
-  groundEdge: "#12261A",
+  groundCentre: "#244531",
+  groundEdge: "#1B3525",
   grid: "#8FC79B",
   ink: "#C3D6C6",
   casing: "#08120D",

@@ -76,7 +76,7 @@ function buildRecords(walkFields: Partial<Walk> = {}, trackFields: Partial<Track
   };
 }
 
-test("result in review, then closed", async ({ openPhone, capture }) => {
+test("result in review", async ({ openPhone, capture }) => {
   const phone = await openPhone({ records: buildRecords() });
   const { page } = phone;
   await openWalkInReview(page);
@@ -85,6 +85,14 @@ test("result in review, then closed", async ({ openPhone, capture }) => {
   await page.getByRole("button", { name: /to the left/ }).click();
   await capture(phone, "excursion");
   await page.getByRole("button", { name: "Show whole walk" }).click();
+  await page.getByRole("button", { name: "Add Put back on" }).scrollIntoViewIfNeeded();
+  await capture(phone, "calls");
+});
+
+test("result segments", async ({ openPhone, capture }) => {
+  const phone = await openPhone({ records: buildRecords() });
+  const { page } = phone;
+  await openWalkInReview(page);
 
   await showSegment(page, "Charts");
   await dragAcross(page, page.getByRole("img", { name: /^Drift/ }), 0.2, 0.45);
@@ -97,8 +105,14 @@ test("result in review, then closed", async ({ openPhone, capture }) => {
   await capture(phone, "conditions");
   await page.getByText("Leg 3", { exact: true }).scrollIntoViewIfNeeded();
   await capture(phone, "legs");
+  await page.getByRole("group", { name: "When laid" }).scrollIntoViewIfNeeded();
+  await capture(phone, "ageing-weather");
+});
 
-  await showSegment(page, "Overview");
+test("closed result", async ({ openPhone, capture }) => {
+  const phone = await openPhone({ records: buildRecords() });
+  const { page } = phone;
+  await openWalkInReview(page);
   await closeWalk(page, {
     notes: "Overshot the first corner in the wind, sure from the wound bed on.",
   });

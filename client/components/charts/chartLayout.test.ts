@@ -31,3 +31,8 @@ test("a marker that would cover the previous one is left out", () => {
   const { markerTicks } = layOutPoints(POINTS, { markers });
   expect(markerTicks.map((tick) => tick.label)).toEqual(["1", "3"]);
 });
+
+test("wide labels thin the x ticks evenly", () => {
+  const { xTicks } = layOutPoints(POINTS, { formatXTick: (x) => `${x} metres` });
+  expect(xTicks.map((tick) => parseInt(tick.label))).toEqual([0, 200, 400]);
+});

@@ -1,4 +1,4 @@
-import { extent, max } from "d3-array";
+import { extent, max, min, pairs } from "d3-array";
 import { type ScaleLinear, scaleLinear, scaleTime } from "d3-scale";
 
 import type { Size } from "@/hooks/useLayoutSize";
@@ -55,11 +55,19 @@ export function getLabelWidth(label: string): number {
   return label.length * CHARACTER_WIDTH;
 }
 
-function removeOverlaps(ticks: ChartTick[], getSpacing: (label: string) => number): ChartTick[] {
+/** Keeps every nth tick, so that the widest label fits and the ticks stay evenly spaced. */
+function thinTicks(ticks: ChartTick[]): ChartTick[] {
+  const spacing = min(pairs(ticks, (left, right) => right.position - left.position)) ?? Infinity;
+  const labelWidth = max(ticks, (tick) => getLabelWidth(tick.label)) ?? 0;
+  const stride = Math.max(1, Math.ceil((labelWidth + LABEL_GAP) / spacing));
+  return ticks.filter((_, index) => index % stride === 0);
+}
+
+function removeCoveredMarkers(ticks: ChartTick[]): ChartTick[] {
   const keptTicks: ChartTick[] = [];
   for (const tick of ticks) {
     const previous = keptTicks.at(-1);
-    if (!previous || Math.abs(tick.position - previous.position) >= getSpacing(tick.label)) {
+    if (!previous || Math.abs(tick.position - previous.position) >= 2 * MARKER_RADIUS) {
       keptTicks.push(tick);
     }
   }
@@ -98,13 +106,9 @@ export function layOutChart(
     y,
     plot: { left, right, top: TOP_MARGIN, bottom },
     yTicks,
-    xTicks: removeOverlaps(
-      xValues.map((value) => ({ position: x(value), label: formatXTick(value) })),
-      (label) => getLabelWidth(label) + LABEL_GAP,
-    ),
-    markerTicks: removeOverlaps(
+    xTicks: thinTicks(xValues.map((value) => ({ position: x(value), label: formatXTick(value) }))),
+    markerTicks: removeCoveredMarkers(
       markers.map((marker) => ({ position: x(marker.x), label: marker.label })),
-      () => 2 * MARKER_RADIUS,
     ),
   };
 }

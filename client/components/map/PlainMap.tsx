@@ -37,12 +37,12 @@ function MeasuredMap(props: MeasuredMapProps): ReactElement {
   const { layers, camera, position, units, size } = props;
   const { top, bottom } = props.insets;
   const projection = useCameraProjection(camera);
+  const pinScale = getPinScale(size, props.insets);
   const cameraViewport = useMemo(
-    () => getCameraViewport(camera, projection, size, { top, bottom }),
-    [camera, projection, size, top, bottom],
+    () => getCameraViewport(camera, projection, size, { top, bottom }, pinScale),
+    [camera, projection, size, top, bottom, pinScale],
   );
   const { gesture, viewport } = useMapGesture(cameraViewport, props);
-  const pinScale = getPinScale(size, props.insets);
   const frame = { projection, viewport, size };
 
   return (

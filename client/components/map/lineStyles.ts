@@ -14,7 +14,7 @@ export interface LineStyle {
   dash?: [length: number, gap: number];
 }
 
-const CASING_RATIO = 1.45;
+const CASING_RATIO = 1.4;
 const GAP_DASH: LineStyle["dash"] = [6, 6];
 const CORRIDOR_ALPHA = "24";
 
@@ -30,13 +30,13 @@ export function useLineStyles(): Record<MapLineKind, LineStyle> {
     return {
       highlight: { color: `${highlight}B3`, width: 18, casingColor: null },
       trimmed: { color: trimmed, width: 2.5, casingColor },
-      trail: { color: colors.trail, width: 6, casingColor },
-      trailGap: { color: colors.trail, width: 4, casingColor, dash: GAP_DASH },
-      otherWalk: { color: colors.comparison, width: 2.5, casingColor },
-      otherWalkGap: { color: colors.comparison, width: 2.5, casingColor, dash: GAP_DASH },
-      walk: { color: colors.walk, width: 2.5, casingColor },
-      walkGap: { color: colors.walk, width: 2.5, casingColor, dash: GAP_DASH },
-      outside: { color: colors.outside, width: 4.5, casingColor },
+      trail: { color: colors.trail, width: 6.5, casingColor },
+      trailGap: { color: colors.trail, width: 5, casingColor, dash: GAP_DASH },
+      otherWalk: { color: colors.comparison, width: 3, casingColor },
+      otherWalkGap: { color: colors.comparison, width: 3, casingColor, dash: GAP_DASH },
+      walk: { color: colors.walk, width: 3, casingColor },
+      walkGap: { color: colors.walk, width: 3, casingColor, dash: GAP_DASH },
+      outside: { color: colors.outside, width: 5, casingColor },
     };
   }, [colors, isDark]);
 }

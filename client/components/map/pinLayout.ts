@@ -9,7 +9,7 @@ import { type ScreenPoint, toScreenPoint, type Viewport } from "./viewport";
 
 export interface PositionedPin extends ScreenPoint {
   pin: MapPin;
-  /** Drawn as a dot, because its label would cover a more important marker's. */
+  /** Drawn as a dot, because its label would cover something more important. */
   isCollapsed: boolean;
 }
 
@@ -17,8 +17,8 @@ export interface PositionedPin extends ScreenPoint {
 export const PIN_BOX: Size = { width: 64, height: 80 };
 
 const LABEL_SIZE: Size = { width: 42, height: 26 };
-const MIN_FULL_SCALE_HEIGHT = 220;
-const COMPACT_SCALE = 0.8;
+const MIN_FULL_SCALE_HEIGHT = 200;
+const COMPACT_SCALE = 0.78;
 
 function getImportanceRank(pin: MapPin): number {
   if (pin.type === "start") return -1;
@@ -56,7 +56,10 @@ export function layOutPins(
     const point = toScreenPoint(projection.project(pin.coordinate), viewport);
     if (!isInView(point, size)) continue;
     const isMarker = pin.type === "marker";
-    const isCollapsed = isMarker && labelPoints.some((other) => hasOverlap(point, other, scale));
+    // A corner shows in the line itself, and its label would hide an overshoot on a small map.
+    const isRedundant = isMarker && pin.kind === "corner" && scale < 1;
+    const isCollapsed =
+      isRedundant || (isMarker && labelPoints.some((other) => hasOverlap(point, other, scale)));
     if (isMarker && !isCollapsed) labelPoints.push(point);
     positionedPins.push({ ...point, pin, isCollapsed });
   }

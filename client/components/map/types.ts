@@ -5,12 +5,12 @@ import type { MarkerKind, MarkerVerdict, Units, WalkEventKind } from "@/lib/doma
 export const MAP_LINE_KINDS = [
   "highlight",
   "trimmed",
-  "trail",
   "trailGap",
-  "otherWalk",
+  "trail",
   "otherWalkGap",
-  "walk",
+  "otherWalk",
   "walkGap",
+  "walk",
   "outside",
 ] as const;
 export type MapLineKind = (typeof MAP_LINE_KINDS)[number];

@@ -66,6 +66,7 @@ export function getCameraViewport(
   projection: Projection,
   size: Size,
   insets: MapInsets,
+  pinScale: number,
 ): Viewport {
   if (camera.mode === "follow") {
     const points = camera.center ? [projection.project(camera.center)] : [];
@@ -73,8 +74,8 @@ export function getCameraViewport(
   }
   return fitViewport(camera.coordinates.map(projection.project), size, {
     ...FIT_PADDING,
-    top: FIT_PADDING.top + insets.top,
-    bottom: FIT_PADDING.bottom + insets.bottom,
+    top: FIT_PADDING.top * pinScale + insets.top,
+    bottom: FIT_PADDING.bottom * pinScale + insets.bottom,
   });
 }
 

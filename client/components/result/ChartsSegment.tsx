@@ -14,7 +14,7 @@ import { AppText } from "../AppText";
 import { Card } from "../Card";
 import { ChartHeader } from "../charts/ChartHeader";
 import { LineChart } from "../charts/LineChart";
-import { EmptyState } from "../EmptyState";
+import { Notice } from "../Notice";
 import type { ResultProps } from "./types";
 
 interface CursorChartProps extends Pick<ResultProps, "analysis" | "replay"> {
@@ -57,7 +57,8 @@ export function ChartsSegment({ analysis, replay }: ResultProps): ReactElement {
   const charts = useMemo(() => createResultCharts(analysis, units), [analysis, units]);
   if (!hasUsableFixes(analysis)) {
     return (
-      <EmptyState
+      <Notice
+        tone="neutral"
         icon="activity"
         title="Nothing to plot"
         message="The phone got no usable position on this walk."

@@ -12,7 +12,7 @@ interface HeldRingProps {
   heldPct: number | null;
 }
 
-const RING_SIZE = 88;
+const RING_SIZE = 92;
 
 export function HeldRing({ heldPct }: HeldRingProps): ReactElement {
   return (
@@ -21,7 +21,7 @@ export function HeldRing({ heldPct }: HeldRingProps): ReactElement {
       role="group"
       aria-label={`Held: ${heldPct === null ? "not recorded" : formatPercent(heldPct)}`}
     >
-      <ProgressRing fraction={(heldPct ?? 0) / 100} size={RING_SIZE} thickness={9}>
+      <ProgressRing fraction={(heldPct ?? 0) / 100} size={RING_SIZE} thickness={8}>
         <AppText variant="figure" allowFontScaling={false}>
           {heldPct === null ? NO_VALUE : formatNumber(heldPct)}
           {heldPct !== null && (

@@ -30,7 +30,7 @@ function TrimNotice({ walk, analysis, editing }: ResultProps): ReactElement | nu
       title={
         analysis.suggestedTrim.end < range.end
           ? "The recording ran on after the end"
-          : "The recording began away from the start"
+          : "The walk began away from the start"
       }
       message={`Cut ${describeTrim(analysis.suggestedTrim, range)}, and only the dog's work counts.`}
       action={{ label: "Trim walk", onPress: editing.openTrim }}
@@ -65,7 +65,7 @@ export function RecordingNotices(result: ResultProps): ReactElement {
       )}
       {trailGaps.length > 0 && (
         <Notice
-          tone="warning"
+          tone="neutral"
           title={`${formatCount(trailGaps.length, "GPS gap")} in the trail`}
           message="The trail was not recorded where it is dashed blue, so the dog may be right where it seems to be off."
         />

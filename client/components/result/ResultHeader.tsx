@@ -27,6 +27,7 @@ export function ResultHeader({
   subtitle,
 }: ResultHeaderProps): ReactElement {
   const isScored = hasUsableFixes(analysis);
+  const hasGaps = analysis.walkGaps.length > 0;
   const { workedCount, expectedCount } = countWorkedMarkers(analysis, walk);
   const worked = { value: String(workedCount), unit: `of ${expectedCount}` };
   return (
@@ -45,6 +46,9 @@ export function ResultHeader({
               outcome={walk.state === "closed" ? walk.outcome : null}
               putBackCount={countPutBacks(walk.events)}
             />
+            {(!isScored || hasGaps) && (
+              <Badge label={isScored ? "GPS gap" : "No GPS"} icon="alert-triangle" tone="warning" />
+            )}
           </View>
         </View>
         <HeldRing heldPct={isScored ? walk.metrics.heldPct : null} />

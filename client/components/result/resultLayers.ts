@@ -14,7 +14,7 @@ const LEGEND_ITEMS: LegendItem[] = [
   { kind: "trail", label: "Trail" },
   { kind: "walk", label: "Walk" },
   { kind: "outside", label: "Off" },
-  { kind: "walkGap", label: "No GPS" },
+  { kind: "walkGap", label: "Gap" },
 ];
 
 /** The lines and the corridor, which do not depend on the handler's corrections. */

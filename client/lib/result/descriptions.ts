@@ -48,7 +48,7 @@ export function describeLeg({ lengthM, bearingDeg, meanDriftM }: Leg, units: Uni
 }
 
 export function describeCorner({ overshootM, timeToNewLegS }: Corner, units: Units): string {
-  if (overshootM === null) return "Not reached";
+  if (overshootM === null) return "The walk did not come to it";
   const overshoot =
     overshootM < MIN_NAMED_OVERSHOOT_M
       ? "No overshoot"
