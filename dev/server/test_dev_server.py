@@ -65,7 +65,7 @@ async def test_memory_database_serves_a_friends_post_with_weather(app, client, s
 
     [post] = await bob.list_posts()
     result = await bob.get_json(f"/feed/{post['id']}")
-    assert result["walk"]["ageingWeather"]["source"] == "Simulated"
+    assert result["walk"]["ageingWeather"]["source"] == "Spoorline simulator"
 
 
 async def test_memory_database_keeps_writes_beside_failing_requests(alice):

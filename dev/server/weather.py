@@ -6,7 +6,7 @@ from spoorline.clock import MS_PER_DAY, MS_PER_HOUR
 from spoorline.weather.provider import WeatherOutOfRangeError
 from spoorline.weather.schemas import AgeingWeather, Weather
 
-SOURCE = "Simulated"
+SOURCE = "Spoorline simulator"
 DAYS_PER_YEAR = 365.25
 WARMEST_DAY_OF_YEAR = 200
 WARMEST_SOLAR_HOUR = 15

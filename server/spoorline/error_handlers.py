@@ -10,7 +10,14 @@ from sqlalchemy.exc import IntegrityError
 from starlette.exceptions import HTTPException
 
 from spoorline.database import DATABASE_ERRORS
-from spoorline.errors import ApiError, ConflictError, ErrorBody, InvalidInputError, UnavailableError
+from spoorline.errors import (
+    ApiError,
+    ConflictError,
+    ErrorBody,
+    InternalError,
+    InvalidInputError,
+    UnavailableError,
+)
 
 logger = logging.getLogger(__name__)
 
@@ -21,6 +28,7 @@ def register_error_handlers(app: FastAPI) -> None:
     app.exception_handler(HTTPException)(_handle_http_error)
     for error_class in DATABASE_ERRORS:
         app.exception_handler(error_class)(_handle_database_error)
+    app.exception_handler(Exception)(_handle_unexpected_error)
 
 
 def render_error(error: ApiError) -> JSONResponse:
@@ -60,3 +68,8 @@ async def _handle_database_error(_request: Request, error: Exception) -> JSONRes
     if isinstance(error, IntegrityError):  # A concurrent request deleted or took the row.
         return render_error(ConflictError("Something changed at the same moment. Try again."))
     return render_error(UnavailableError("The server is busy right now. Try again shortly."))
+
+
+async def _handle_unexpected_error(_request: Request, _error: Exception) -> JSONResponse:
+    """Starlette raises the error again after this response, and uvicorn logs it."""
+    return render_error(InternalError("Something went wrong on the server. Try again."))

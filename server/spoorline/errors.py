@@ -69,6 +69,11 @@ class RateLimitedError(ApiError):
         self.headers["Retry-After"] = str(retry_after_s)
 
 
+class InternalError(ApiError):
+    status_code = 500
+    default_code = "internal_error"
+
+
 class UnavailableError(ApiError):
     status_code = 503
     default_code = "unavailable"

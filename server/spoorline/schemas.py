@@ -25,6 +25,7 @@ class Schema(BaseModel):
         serialize_by_alias=True,
         from_attributes=True,
         allow_inf_nan=False,
+        hide_input_in_errors=True,  # Keeps coordinates out of logged tracebacks.
     )
 
     def get_given_fields(self) -> dict[str, Any]:

@@ -1,5 +1,6 @@
 import os
 import sys
+from dataclasses import replace
 
 import httpx
 import pytest
@@ -45,6 +46,15 @@ def test_migrations_match_the_models_after_a_downgrade_and_upgrade(capsys):
         command.upgrade(config, "head")
         command.check(config)
     assert "No new upgrade operations detected" in capsys.readouterr().out
+
+
+async def test_unexpected_error_is_rendered_without_its_details(app, alice, context):
+    context.weather_provider.error = RuntimeError("Internal detail")
+    transport = httpx.ASGITransport(app, raise_app_exceptions=False)
+    async with httpx.AsyncClient(transport=transport, base_url="http://api") as client:
+        response = await replace(alice, client=client).request("GET", "/weather?lat=0&lon=0&t=0")
+    assert (response.status_code, response.json()["code"]) == (500, "internal_error")
+    assert "Internal detail" not in response.text
 
 
 async def test_health_is_ok_with_a_database(client):

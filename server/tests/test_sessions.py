@@ -16,6 +16,7 @@ async def test_sign_out_keeps_other_devices_signed_in(alice, sign_in):
 
 
 async def test_token_expires_after_180_days(alice, advance_clock):
+    await alice.pull()
     advance_clock(days=180, seconds=1)
     assert (await alice.request("GET", "/sync")).status_code == 401
 

@@ -162,6 +162,7 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_tracks")),
     )
     op.create_index(op.f("ix_tracks_dog_id"), "tracks", ["dog_id"], unique=False)
+    op.create_index(op.f("ix_tracks_imported_code"), "tracks", ["imported_code"], unique=False)
     op.create_index(
         op.f("ix_tracks_owner_id_created_at_id"),
         "tracks",
@@ -262,9 +263,9 @@ def upgrade() -> None:
         sa.UniqueConstraint("walk_id", name=op.f("uq_feed_posts_walk_id")),
     )
     op.create_index(
-        op.f("ix_feed_posts_author_id_created_at_id"),
+        op.f("ix_feed_posts_author_id_created_at_id_walk_id"),
         "feed_posts",
-        ["author_id", "created_at", "id"],
+        ["author_id", "created_at", "id", "walk_id"],
         unique=False,
     )
     op.create_table(
@@ -299,7 +300,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_weather_jobs_track_id"), table_name="weather_jobs")
     op.drop_index(op.f("ix_weather_jobs_due_at"), table_name="weather_jobs")
     op.drop_table("weather_jobs")
-    op.drop_index(op.f("ix_feed_posts_author_id_created_at_id"), table_name="feed_posts")
+    op.drop_index(op.f("ix_feed_posts_author_id_created_at_id_walk_id"), table_name="feed_posts")
     op.drop_table("feed_posts")
     op.drop_index(op.f("ix_walks_track_id"), table_name="walks")
     op.drop_index(op.f("ix_walks_owner_id"), table_name="walks")
@@ -311,6 +312,7 @@ def downgrade() -> None:
     op.drop_table("markers")
     op.drop_index(op.f("ix_tracks_owner_id_root_id"), table_name="tracks")
     op.drop_index(op.f("ix_tracks_owner_id_created_at_id"), table_name="tracks")
+    op.drop_index(op.f("ix_tracks_imported_code"), table_name="tracks")
     op.drop_index(op.f("ix_tracks_dog_id"), table_name="tracks")
     op.drop_table("tracks")
     op.drop_table("photos")

@@ -1,7 +1,9 @@
 from dataclasses import dataclass
+from functools import lru_cache
 from uuid import UUID, uuid4
 
 import jwt
+from pydantic import SecretStr
 from sqlalchemy import bindparam, delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -14,11 +16,13 @@ from spoorline.users.models import User
 
 SESSION_LIFETIME_MS = 180 * MS_PER_DAY
 JWT_ALGORITHM = "HS256"
+DECODED_TOKEN_CACHE_SIZE = 10_000
 
 CALLER_QUERY = (
     select(User.id, User.last_revision)
     .join(AuthSession)
     .where(AuthSession.id == bindparam("auth_session_id"))
+    .where(AuthSession.expires_at > bindparam("now"))
 )
 
 
@@ -38,16 +42,13 @@ def issue_token(session: AsyncSession, settings: Settings, *, user_id: UUID) -> 
 
 def encode_token(settings: Settings, auth_session: AuthSession) -> str:
     claims = {"jti": str(auth_session.id), "exp": auth_session.expires_at // MS_PER_SECOND}
-    return jwt.encode(claims, _load_key(settings))
+    return jwt.encode(claims, _load_key(settings.jwt_secret))
 
 
 async def authenticate_token(session: AsyncSession, settings: Settings, *, token: str) -> Caller:
-    try:
-        claims = jwt.decode(token, _load_key(settings), options={"require": ["jti", "exp"]})
-    except jwt.InvalidTokenError as error:
-        raise UnauthorizedError from error
-    auth_session_id = UUID(claims["jti"])
-    row = (await session.execute(CALLER_QUERY, {"auth_session_id": auth_session_id})).first()
+    auth_session_id = _decode_session_id(token, settings.jwt_secret)
+    parameters = {"auth_session_id": auth_session_id, "now": get_now_ms()}
+    row = (await session.execute(CALLER_QUERY, parameters)).first()
     if row is None:
         raise UnauthorizedError
     return Caller(user_id=row.id, auth_session_id=auth_session_id, last_revision=row.last_revision)
@@ -58,5 +59,14 @@ async def revoke_session(session: AsyncSession, event_bus: EventBus, *, caller: 
     await event_bus.publish(session, user_ids=[caller.user_id], event_types=["session"])
 
 
-def _load_key(settings: Settings) -> jwt.Key:
-    return jwt.Key.from_secret(settings.jwt_secret.get_secret_value(), JWT_ALGORITHM)
+@lru_cache(maxsize=DECODED_TOKEN_CACHE_SIZE)
+def _decode_session_id(token: str, secret: SecretStr) -> UUID:
+    """Caches only the signature check. `CALLER_QUERY` checks expiry and revocation every time."""
+    try:
+        return UUID(jwt.decode(token, _load_key(secret), options={"require": ["jti"]})["jti"])
+    except jwt.InvalidTokenError as error:
+        raise UnauthorizedError from error
+
+
+def _load_key(secret: SecretStr) -> jwt.Key:
+    return jwt.Key.from_secret(secret.get_secret_value(), JWT_ALGORITHM)

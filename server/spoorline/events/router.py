@@ -1,9 +1,10 @@
 import anyio
-from fastapi import APIRouter, WebSocket, WebSocketDisconnect
+from fastapi import APIRouter, WebSocket, WebSocketDisconnect, status
 from pydantic import ValidationError
 
 from spoorline.auth.sessions import Caller, authenticate_token
 from spoorline.context import Context
+from spoorline.database import DATABASE_ERRORS
 from spoorline.dependencies import AppContext
 from spoorline.errors import UnauthorizedError
 from spoorline.events.bus import Subscription
@@ -47,6 +48,8 @@ async def _serve_socket(socket: WebSocket, context: Context) -> None:
                     await _receive_text(socket)  # Raises when the client disconnects.
     except* (ValidationError, UnauthorizedError):
         await socket.close(CLOSE_UNAUTHORIZED)
+    except* DATABASE_ERRORS:
+        await socket.close(status.WS_1013_TRY_AGAIN_LATER)
 
 
 async def _forward_events(
@@ -61,8 +64,11 @@ async def _forward_events(
 
 
 async def _authenticate(context: Context, token: str) -> Caller:
-    async with context.session_factory() as session:
-        return await authenticate_token(session, context.settings, token=token)
+    # A disconnect must not cancel the query: SQLAlchemy would discard the pooled connection.
+    with anyio.CancelScope(shield=True):
+        async with context.session_factory() as session:
+            caller = await authenticate_token(session, context.settings, token=token)
+    return caller
 
 
 async def _receive_text(socket: WebSocket) -> str:

@@ -10,7 +10,8 @@ class FeedPost(Model):
     """Exists while its walk is closed and shared. Its summary is read from the walk."""
 
     __tablename__ = "feed_posts"
-    __table_args__ = (Index(None, "author_id", "created_at", "id"),)
+    # With `walk_id` the index holds every column, so that a page is an index-only scan.
+    __table_args__ = (Index(None, "author_id", "created_at", "id", "walk_id"),)
 
     id: Mapped[UuidKey]
     walk_id: Mapped[UUID] = mapped_column(ForeignKey("walks.id", ondelete="CASCADE"), unique=True)

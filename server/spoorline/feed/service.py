@@ -20,7 +20,8 @@ from spoorline.walks.schemas import WalkRecord
 
 async def render_page(session: AsyncSession, *, viewer_id: UUID, before: PageKey) -> bytes:
     """Returns the JSON of a `FeedPage`, without validating its 2,500 outline vertices again."""
-    result = await session.execute(
+    connection = await session.connection()  # Plain rows need none of the ORM's loading.
+    result = await connection.execute(
         PAGE_QUERY,
         {"viewer_id": viewer_id, "before_created_at": before.created_at, "before_id": before.id},
     )

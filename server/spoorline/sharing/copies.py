@@ -1,7 +1,7 @@
 from uuid import UUID, uuid4
 
 from spoorline.clock import get_now_ms
-from spoorline.errors import ConflictError
+from spoorline.errors import ConflictError, NotFoundError
 from spoorline.sync.writer import SyncWriter
 from spoorline.tracks.models import Track
 from spoorline.tracks.schemas import TrackCreateFields
@@ -15,6 +15,8 @@ async def copy_track(writer: SyncWriter, source: Track, *, copy_id: UUID, hidden
         if existing.copied_from_id != source.id:
             raise ConflictError("Another of your trails has this id.", field="copyId")
         return existing
+    if not source.markers:  # The owner deleted the track between its query and its markers' query.
+        raise NotFoundError("That trail is no longer available.")
 
     fields = TrackCreateFields.model_validate(source)
     fields.markers = [marker.model_copy(update={"id": uuid4()}) for marker in fields.markers]

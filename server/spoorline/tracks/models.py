@@ -45,7 +45,7 @@ class Track(Model):
     # The first track in the chain of copies; the track's own id on an original.
     root_id: Mapped[UUID]
     # The share code that this copy was imported with.
-    imported_code: Mapped[str | None]
+    imported_code: Mapped[str | None] = mapped_column(index=True)
     notes: Mapped[str | None]
     start_note: Mapped[str | None]
     dog_id: Mapped[UUID | None] = mapped_column(

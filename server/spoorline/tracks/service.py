@@ -22,6 +22,7 @@ async def create_track(writer: SyncWriter, track_id: UUID, *, fields: TrackCreat
     await writer.add_record(track)
     if track.lay_weather is None:
         queue_lay_weather(writer.session, track=track)
+    writer.notify_friends("feed")  # The app also refreshes a friend's track list on this event.
     return track
 
 

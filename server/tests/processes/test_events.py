@@ -63,8 +63,15 @@ async def test_friend_request_notifies_its_recipient(alice, bob, subscribe):
 
 
 async def test_closed_walk_notifies_a_friend(alice, bob, friendship_id, subscribe):
+    walk_id = await alice.create_walk(state="review")
     async with subscribe(bob) as socket:
-        await alice.create_walk()
+        await alice.apply("walk.update", walk_id, {"state": "closed"})
+        assert await receive_type(socket) == "feed"
+
+
+async def test_new_track_notifies_a_friend(alice, bob, friendship_id, subscribe):
+    async with subscribe(bob) as socket:
+        await alice.create_track()
         assert await receive_type(socket) == "feed"
 
 
