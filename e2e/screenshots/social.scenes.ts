@@ -123,7 +123,7 @@ test("a friend's trails and walks", async ({ phone, openPhone, capture }) => {
 test("a season's feed", async ({ phone, capture }) => {
   await phone.loadDemoSeason({ hasFriend: true });
   await openTab(phone.page, "Feed");
-  await expect(phone.page.getByText("with you").first()).toBeAttached();
+  await expect(getPostCard(phone.page, "with you").first()).toBeVisible();
   await capture(phone, "feed");
   await phone.device.configure({ isOffline: true });
   await capture(phone, "feed-offline");
@@ -133,7 +133,7 @@ test("a feed that is slow and then fails", async ({ phone, capture }) => {
   const { page } = phone;
   await page.route("**/feed", () => {});
   await openTab(page, "Feed");
-  await expect(page.getByRole("progressbar", { name: "Loading" })).toBeVisible();
+  await expect(page.getByRole("progressbar", { name: "Loading" }).first()).toBeVisible();
   await capture(phone, "feed-loading");
   await page.route("**/feed", (route) => route.fulfill({ status: 500 }));
   await phone.restart();

@@ -97,7 +97,7 @@ export function CodeEntryScreen({ kind, prefill, onSubmit }: CodeEntryScreenProp
       />
       <ListGroup>
         <ListRow
-          icon="maximize"
+          icon="camera"
           title="Scan a QR code"
           subtitle="Point the camera at their screen"
           onPress={() => navigation.navigate("ScanCode")}

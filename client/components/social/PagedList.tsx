@@ -1,10 +1,9 @@
 import { useScrollToTop } from "@react-navigation/native";
 import type { UseInfiniteQueryResult } from "@tanstack/react-query";
-import { type ReactElement, useRef } from "react";
-import { FlatList, StyleSheet } from "react-native";
+import { Fragment, type ReactElement, useRef } from "react";
+import { FlatList, StyleSheet, View } from "react-native";
 
 import { Notice } from "@/components/Notice";
-import { SkeletonList } from "@/components/Skeleton";
 import { SPACING } from "@/constants/theme";
 import { useRefreshControl } from "@/hooks/social/useRefreshControl";
 import { useBottomInset } from "@/hooks/useBottomInset";
@@ -16,8 +15,10 @@ import { StaleDataNotice } from "./StaleDataNotice";
 interface PagedListProps<Item> {
   query: UseInfiniteQueryResult<Item[]>;
   renderItem: (item: Item) => ReactElement;
-  /** The usual height of an item, for the skeletons and the first render. */
+  /** The usual height of an item, which sizes the first render. */
   itemHeight: number;
+  itemSkeleton: ReactElement;
+  header?: ReactElement;
   emptyState: ReactElement;
   onRefresh: () => Promise<unknown>;
 }
@@ -29,6 +30,8 @@ export function PagedList<Item extends { id: string }>({
   query,
   renderItem,
   itemHeight,
+  itemSkeleton,
+  header,
   emptyState,
   onRefresh,
 }: PagedListProps<Item>): ReactElement {
@@ -48,11 +51,17 @@ export function PagedList<Item extends { id: string }>({
   function renderEmptyList(): ReactElement {
     if (query.isError) return <RequestErrorState error={query.error} onRetry={onRefresh} />;
     if (query.isSuccess) return emptyState;
-    return <SkeletonList heights={Array<number>(visibleCount).fill(itemHeight)} />;
+    return (
+      <View style={styles.stack}>
+        {Array.from({ length: visibleCount }, (_, index) => (
+          <Fragment key={index}>{itemSkeleton}</Fragment>
+        ))}
+      </View>
+    );
   }
 
   function renderFooter(): ReactElement | null {
-    if (query.isFetchingNextPage) return <SkeletonList heights={[itemHeight]} />;
+    if (query.isFetchingNextPage) return itemSkeleton;
     if (!query.isFetchNextPageError) return null;
     return (
       <Notice
@@ -75,9 +84,15 @@ export function PagedList<Item extends { id: string }>({
       onEndReached={query.hasNextPage && !query.isFetchNextPageError ? loadNextPage : undefined}
       refreshControl={refreshControl}
       ListHeaderComponent={
-        items.length > 0 ? (
-          <StaleDataNotice error={query.isRefetchError ? query.error : null} onRetry={onRefresh} />
-        ) : null
+        <View style={styles.stack}>
+          {header}
+          {items.length > 0 && (
+            <StaleDataNotice
+              error={query.isRefetchError ? query.error : null}
+              onRetry={onRefresh}
+            />
+          )}
+        </View>
       }
       ListEmptyComponent={renderEmptyList()}
       ListFooterComponent={renderFooter()}
@@ -87,5 +102,6 @@ export function PagedList<Item extends { id: string }>({
 }
 
 const styles = StyleSheet.create({
+  stack: { gap: SPACING.md },
   content: { flexGrow: 1, gap: SPACING.md, paddingHorizontal: SPACING.lg },
 });

@@ -6,17 +6,17 @@ import { AppText } from "@/components/AppText";
 import { Badge } from "@/components/Badge";
 import { Card } from "@/components/Card";
 import { DogAvatar } from "@/components/dogs/DogAvatar";
-import { type Figure, FigureRow } from "@/components/FigureRow";
 import { MapThumbnail } from "@/components/map/MapThumbnail";
 import { OutcomeBadge } from "@/components/OutcomeBadge";
+import { HeldRing } from "@/components/result/HeldRing";
 import { RADIUS, SPACING } from "@/constants/theme";
-import { FixedTheme } from "@/contexts/ThemeContext";
+import { FixedTheme, useTheme } from "@/contexts/ThemeContext";
 import { useHiddenCopyState } from "@/hooks/social/useHiddenCopyState";
 import { useUnits } from "@/hooks/useUnits";
 import type { EpochMs } from "@/lib/domain/geometry";
 import { TRACK_TYPE_LABELS } from "@/lib/format/labels";
-import { formatTimeAgo, getAgeFigure } from "@/lib/format/time";
-import { formatNumber, getDistanceFigure } from "@/lib/format/units";
+import { formatAge, formatTimeAgo } from "@/lib/format/time";
+import { formatDistance } from "@/lib/format/units";
 import type { Post } from "@/lib/social/types";
 
 interface PostCardProps {
@@ -27,21 +27,19 @@ interface PostCardProps {
 
 export const PostCard = memo(function PostCard({ post, isOwn, now }: PostCardProps): ReactElement {
   const navigation = useNavigation();
+  const { colors } = useTheme();
   const units = useUnits();
   const isHidden = useHiddenCopyState(post.trackOriginId) !== "none" || post.isHidden;
-  const figures: Figure[] = [
-    { label: "Held", value: formatNumber(post.heldPct), unit: "%" },
-    { label: "Trail age", ...getAgeFigure(post.ageH) },
-  ];
+  const facts = [`Trail age ${formatAge(post.ageH)}`];
   // The distance walked would tell a handler where a blind trail ends.
-  if (!isHidden) figures.push({ label: "Walked", ...getDistanceFigure(post.distanceM, units) });
+  if (!isHidden) facts.push(formatDistance(post.distanceM, units));
 
   return (
     <Card
       onPress={() => navigation.navigate("PostResult", { postId: post.id })}
       style={styles.card}
     >
-      <View style={[styles.inset, styles.author]}>
+      <View style={styles.row}>
         <DogAvatar name={post.dogName} photoUrl={post.dogPhotoUrl} size={44} />
         <View style={styles.fill}>
           <AppText variant="bodyStrong" numberOfLines={1}>
@@ -61,7 +59,7 @@ export const PostCard = memo(function PostCard({ post, isOwn, now }: PostCardPro
         <MapThumbnail
           trackOutline={isHidden ? null : post.trackOutline}
           walkOutline={isHidden ? null : post.walkOutline}
-          style={styles.map}
+          style={[styles.map, { borderColor: colors.border }]}
         />
         {isHidden && (
           <View style={styles.mapBadge}>
@@ -71,17 +69,20 @@ export const PostCard = memo(function PostCard({ post, isOwn, now }: PostCardPro
           </View>
         )}
       </View>
-      <View style={[styles.inset, styles.summary]}>
-        <AppText variant="heading" numberOfLines={2}>
-          {post.trackName}
-        </AppText>
-        <View style={styles.badges}>
-          <OutcomeBadge outcome={post.outcome} putBackCount={post.putBackCount} />
-          <Badge label={TRACK_TYPE_LABELS[post.type]} icon={post.type} />
+      <View style={styles.row}>
+        <View style={styles.fill}>
+          <AppText variant="heading" numberOfLines={2}>
+            {post.trackName}
+          </AppText>
+          <AppText variant="small" color="textSecondary">
+            {facts.join(" · ")}
+          </AppText>
+          <View style={styles.badges}>
+            <OutcomeBadge outcome={post.outcome} putBackCount={post.putBackCount} />
+            <Badge label={TRACK_TYPE_LABELS[post.type]} icon={post.type} />
+          </View>
         </View>
-      </View>
-      <View style={styles.inset}>
-        <FigureRow figures={figures} />
+        <HeldRing heldPct={post.heldPct} />
       </View>
     </Card>
   );
@@ -89,14 +90,17 @@ export const PostCard = memo(function PostCard({ post, isOwn, now }: PostCardPro
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: SPACING.sm, paddingVertical: SPACING.lg },
-  inset: { paddingHorizontal: SPACING.sm },
-  author: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.sm,
+  },
   fill: { flex: 1 },
   byline: { flexDirection: "row", gap: SPACING.xs },
   name: { flexShrink: 1 },
   time: { flexShrink: 0 },
-  map: { height: 170, borderRadius: RADIUS.md },
+  map: { height: 170, borderWidth: StyleSheet.hairlineWidth, borderRadius: RADIUS.md },
   mapBadge: { position: "absolute", top: SPACING.sm, left: SPACING.sm },
-  summary: { gap: SPACING.sm },
-  badges: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
+  badges: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.xs, marginTop: SPACING.sm },
 });

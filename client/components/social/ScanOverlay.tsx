@@ -45,7 +45,7 @@ export function ScanOverlay({ hasForeignCode }: ScanOverlayProps): ReactElement 
           <Notice tone="danger" message="That isn't a Spoorline code. Try another one." />
         ) : (
           <AppText variant="bodyStrong" align="center">
-            Hold a friend&apos;s code or a trail&apos;s code inside the frame
+            Hold the QR code inside the frame
           </AppText>
         )}
       </View>

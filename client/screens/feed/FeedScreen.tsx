@@ -5,12 +5,13 @@ import { EmptyState } from "@/components/EmptyState";
 import { Screen } from "@/components/Screen";
 import { PagedList } from "@/components/social/PagedList";
 import { PostCard } from "@/components/social/PostCard";
+import { PostSkeleton } from "@/components/social/PostSkeleton";
 import { useSession } from "@/contexts/SessionContext";
 import { useFeed } from "@/hooks/social/useFeed";
 import { useNow } from "@/hooks/useNow";
 import { MS_PER_MINUTE } from "@/lib/domain/time";
 
-const CARD_HEIGHT = 380;
+const CARD_HEIGHT = 360;
 
 export function FeedScreen(): ReactElement {
   const navigation = useNavigation();
@@ -23,6 +24,7 @@ export function FeedScreen(): ReactElement {
         query={query}
         onRefresh={refresh}
         itemHeight={CARD_HEIGHT}
+        itemSkeleton={<PostSkeleton />}
         renderItem={(post) => <PostCard post={post} isOwn={post.authorId === userId} now={now} />}
         emptyState={
           <EmptyState

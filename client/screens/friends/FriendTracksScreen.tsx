@@ -1,40 +1,23 @@
-import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
 import { EmptyState } from "@/components/EmptyState";
 import { IconButton } from "@/components/IconButton";
 import { Screen } from "@/components/Screen";
+import { SkeletonList } from "@/components/Skeleton";
 import { AccessEndedState } from "@/components/social/AccessEndedState";
+import { FriendHeading } from "@/components/social/FriendHeading";
+import { FriendTrackCard } from "@/components/social/FriendTrackCard";
 import { PagedList } from "@/components/social/PagedList";
-import { SharedTrackCard } from "@/components/social/SharedTrackCard";
 import { useDialog } from "@/contexts/DialogContext";
 import { useToast } from "@/contexts/ToastContext";
 import { useFriendshipActions, useFriendships } from "@/hooks/social/useFriendships";
 import { useFriendTracks } from "@/hooks/social/useFriendTracks";
-import { useHiddenCopyState } from "@/hooks/social/useHiddenCopyState";
 import { isNotFoundError } from "@/lib/social/errors";
-import { getOriginId } from "@/lib/social/hiddenCopies";
-import type { Friendship, FriendTrackSummary } from "@/lib/social/types";
+import type { Friendship } from "@/lib/social/types";
 import type { ScreenProps } from "@/navigation/types";
 
-interface FriendTrackItemProps {
-  userId: string;
-  track: FriendTrackSummary;
-}
-
+const TITLE = "Friend's trails";
 const CARD_HEIGHT = 112;
-
-function FriendTrackItem({ userId, track }: FriendTrackItemProps): ReactElement {
-  const navigation = useNavigation();
-  const hasHiddenCopy = useHiddenCopyState(getOriginId(track)) !== "none";
-  return (
-    <SharedTrackCard
-      track={track}
-      outline={hasHiddenCopy ? null : track.outline}
-      onPress={() => navigation.navigate("FriendTrack", { userId, trackId: track.id })}
-    />
-  );
-}
 
 export function FriendTracksScreen({
   navigation,
@@ -62,14 +45,14 @@ export function FriendTracksScreen({
 
   if (!friendship || isNotFoundError(query.error)) {
     return (
-      <Screen title={displayName}>
+      <Screen title={TITLE}>
         <AccessEndedState message="You are no longer friends. Trails that you copied stay yours." />
       </Screen>
     );
   }
   return (
     <Screen
-      title={displayName}
+      title={TITLE}
       isScrollable={false}
       headerRight={
         <IconButton label="Remove friend" icon="user-x" onPress={() => removeFriend(friendship)} />
@@ -78,8 +61,10 @@ export function FriendTracksScreen({
       <PagedList
         query={query}
         onRefresh={query.refetch}
+        header={<FriendHeading displayName={displayName} />}
         itemHeight={CARD_HEIGHT}
-        renderItem={(track) => <FriendTrackItem userId={userId} track={track} />}
+        itemSkeleton={<SkeletonList heights={[CARD_HEIGHT]} />}
+        renderItem={(track) => <FriendTrackCard userId={userId} track={track} />}
         emptyState={
           <EmptyState
             icon="trail"

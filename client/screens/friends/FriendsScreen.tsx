@@ -37,7 +37,7 @@ export function FriendsScreen(): ReactElement {
       <EmptyState
         icon="users"
         title="No friends yet"
-        message="Add a training partner to walk each other's trails."
+        message="Swap trails and train together."
         action={{ label: "Add a friend", icon: "user-plus", onPress: openAddFriend }}
       />
     );
@@ -52,7 +52,7 @@ export function FriendsScreen(): ReactElement {
         <>
           <IconButton
             label="Scan a code"
-            icon="maximize"
+            icon="camera"
             onPress={() => navigation.navigate("ScanCode")}
           />
           <IconButton
@@ -76,5 +76,5 @@ export function FriendsScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: SPACING.xl, paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
+  content: { flexGrow: 1, gap: SPACING.lg, paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
 });

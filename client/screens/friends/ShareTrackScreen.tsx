@@ -19,48 +19,54 @@ interface ShareOptionsProps {
   track: Track;
 }
 
+const TITLE = "Share trail";
+
 function ShareOptions({ track }: ShareOptionsProps): ReactElement {
   const { query, createCode, revokeCode } = useShareCodes(track.id);
   const sendTrackFile = useSendTrackFile();
 
-  if (query.data?.length) {
+  function renderFailure(error: Error): ReactElement {
+    const isOffline = isOfflineError(error);
     return (
-      <ActiveShareCodes
-        track={track}
-        shareCodes={query.data}
-        onCreate={createCode}
-        onRevoke={revokeCode}
-      />
+      <EmptyState
+        icon={isOffline ? "wifi-off" : "alert-triangle"}
+        title={isOffline ? "A code needs a connection" : "A code can't be made now"}
+        message={
+          isOffline
+            ? "You can still hand the trail over as a file, by AirDrop, Quick Share or Bluetooth."
+            : getUserMessage(error)
+        }
+        action={{ label: "Send as file", icon: "file", onPress: () => sendTrackFile(track) }}
+      >
+        <Button label="Try again" variant="ghost" onPress={query.refetch} />
+      </EmptyState>
     );
   }
-  if (query.isPending) return <SkeletonList heights={[112, 96, 52]} />;
-  if (query.isSuccess) return <ShareCodeForm track={track} onCreate={createCode} />;
 
-  const isOffline = isOfflineError(query.error);
+  if (query.data?.length) {
+    return (
+      <Screen title={TITLE}>
+        <ActiveShareCodes
+          track={track}
+          shareCodes={query.data}
+          onCreate={createCode}
+          onRevoke={revokeCode}
+        />
+      </Screen>
+    );
+  }
+  if (query.isSuccess) return <ShareCodeForm title={TITLE} track={track} onCreate={createCode} />;
   return (
-    <EmptyState
-      icon={isOffline ? "wifi-off" : "alert-triangle"}
-      title={isOffline ? "A code needs a connection" : "A code can't be made now"}
-      message={
-        isOffline
-          ? "You can still hand the trail over as a file, by AirDrop, Quick Share or Bluetooth."
-          : getUserMessage(query.error)
-      }
-      action={{ label: "Send as file", icon: "file", onPress: () => sendTrackFile(track) }}
-    >
-      <Button label="Try again" variant="ghost" onPress={query.refetch} />
-    </EmptyState>
+    <Screen title={TITLE}>
+      {query.isError ? renderFailure(query.error) : <SkeletonList heights={[280, 72]} />}
+    </Screen>
   );
 }
 
 export function ShareTrackScreen({ route }: ScreenProps<"ShareTrack">): ReactElement {
   return (
     <RecordLoader query={useTrack(route.params.trackId)} noun="Trail">
-      {(track) => (
-        <Screen title="Share trail">
-          <ShareOptions track={track} />
-        </Screen>
-      )}
+      {(track) => <ShareOptions track={track} />}
     </RecordLoader>
   );
 }

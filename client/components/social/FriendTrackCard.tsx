@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -6,26 +7,29 @@ import { Badge } from "@/components/Badge";
 import { Card } from "@/components/Card";
 import { MapThumbnail } from "@/components/map/MapThumbnail";
 import { RADIUS, SPACING } from "@/constants/theme";
-import type { Action } from "@/hooks/useGuardedAction";
+import { useHiddenCopyState } from "@/hooks/social/useHiddenCopyState";
 import { useUnits } from "@/hooks/useUnits";
-import type { Outline } from "@/lib/domain/geometry";
-import type { TrackSummary } from "@/lib/domain/records";
 import { TRACK_TYPE_LABELS } from "@/lib/format/labels";
 import { formatDate } from "@/lib/format/time";
 import { formatDistance } from "@/lib/format/units";
+import { getOriginId } from "@/lib/social/hiddenCopies";
+import type { FriendTrackSummary } from "@/lib/social/types";
 
-interface SharedTrackCardProps {
-  track: Pick<TrackSummary, "name" | "type" | "laidStart" | "lengthM">;
-  /** Null for a hidden track. */
-  outline: Outline | null;
-  onPress?: Action;
+interface FriendTrackCardProps {
+  userId: string;
+  track: FriendTrackSummary;
 }
 
-export function SharedTrackCard({ track, outline, onPress }: SharedTrackCardProps): ReactElement {
+export function FriendTrackCard({ userId, track }: FriendTrackCardProps): ReactElement {
+  const navigation = useNavigation();
   const units = useUnits();
+  const isHidden = useHiddenCopyState(getOriginId(track)) !== "none" || track.hidden;
   return (
-    <Card onPress={onPress} style={styles.card}>
-      <MapThumbnail trackOutline={outline} style={styles.map} />
+    <Card
+      onPress={() => navigation.navigate("FriendTrack", { userId, trackId: track.id })}
+      style={styles.card}
+    >
+      <MapThumbnail trackOutline={isHidden ? null : track.outline} style={styles.map} />
       <View style={styles.text}>
         <AppText variant="bodyStrong" numberOfLines={2}>
           {track.name}
@@ -35,10 +39,10 @@ export function SharedTrackCard({ track, outline, onPress }: SharedTrackCardProp
         </AppText>
         <View style={styles.badges}>
           <Badge label={TRACK_TYPE_LABELS[track.type]} icon={track.type} tone="accent" />
-          {outline ? (
-            <Badge label={formatDistance(track.lengthM, units)} />
-          ) : (
+          {isHidden ? (
             <Badge label="Hidden" icon="eye-off" />
+          ) : (
+            <Badge label={formatDistance(track.lengthM, units)} />
           )}
         </View>
       </View>
