@@ -19,6 +19,7 @@ import { ThemeProvider } from "@/contexts/ThemeContext";
 import { ToastProvider } from "@/contexts/ToastContext";
 import type { Services } from "@/lib/services";
 import { AppNavigator } from "@/navigation/AppNavigator";
+import { useLinkListener } from "@/navigation/incomingLinks";
 import { AccountGate } from "@/screens/auth/AccountGate";
 
 interface AppProps {
@@ -27,6 +28,7 @@ interface AppProps {
 
 export function App({ services }: AppProps): ReactElement | null {
   const [queryClient] = useState(() => new QueryClient());
+  useLinkListener(services.links);
   const [areFontsLoaded, fontError] = useFonts({
     Montserrat_400Regular,
     Montserrat_600SemiBold,

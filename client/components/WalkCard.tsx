@@ -17,20 +17,28 @@ interface WalkCardProps {
   walk: WalkSummary;
   /** The dog's name in a trail's history, and the trail's name in a dog's. */
   title: string;
+  subtitle?: string;
+  /** Replaces opening the result. */
+  onPress?: () => void;
 }
 
-export function WalkCard({ walk, title }: WalkCardProps): ReactElement {
+export function WalkCard({ walk, title, subtitle, onPress }: WalkCardProps): ReactElement {
   const navigation = useNavigation();
   const { heldPct, ageH } = walk.metrics;
   return (
     <Card
-      onPress={() => navigation.navigate("WalkResult", { walkId: walk.id })}
+      onPress={onPress ?? (() => navigation.navigate("WalkResult", { walkId: walk.id }))}
       style={styles.card}
     >
       <View style={styles.text}>
         <AppText variant="bodyStrong" numberOfLines={1}>
           {title}
         </AppText>
+        {subtitle && (
+          <AppText variant="small" numberOfLines={1}>
+            {subtitle}
+          </AppText>
+        )}
         <AppText variant="caption" color="textSecondary" style={styles.date}>
           {formatDate(walk.start)} · at {formatAge(ageH)}
         </AppText>

@@ -14,9 +14,9 @@ import { FriendsScreen } from "@/screens/friends/FriendsScreen";
 import { SettingsScreen } from "@/screens/settings/SettingsScreen";
 import { TracksScreen } from "@/screens/tracks/TracksScreen";
 
+import { useLinkNavigation } from "./incomingLinks";
 import { TabBar } from "./TabBar";
 import type { HomeTabParams } from "./types";
-import { useIncomingLinks } from "./useIncomingLinks";
 
 const Tabs = createBottomTabNavigator<HomeTabParams>();
 
@@ -25,7 +25,7 @@ export function HomeTabs(): ReactElement {
   const [tabBarInset, setTabBarInset] = useState(0);
   const requestCount = useIncomingRequestCount();
   useRecordingNavigation();
-  useIncomingLinks();
+  useLinkNavigation();
   useReminders();
   useSocialEvents();
 
