@@ -8,7 +8,7 @@ const LIGHT_MAP_COLORS = {
   trimmed: "#7C877A",
 };
 
-export type MapColors = typeof LIGHT_MAP_COLORS;
+type MapColors = typeof LIGHT_MAP_COLORS;
 
 const DARK_MAP_COLORS: MapColors = {
   groundCentre: "#244531",

@@ -45,7 +45,7 @@ export function useCorridorColor(): string {
   return `${useTheme().colors.trail}${CORRIDOR_ALPHA}`;
 }
 
-export interface KeyedLine {
+interface KeyedLine {
   key: string;
   line: MapLine;
 }

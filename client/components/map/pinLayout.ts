@@ -7,7 +7,7 @@ import { MARKER_KINDS } from "@/lib/domain/records";
 import type { MapInsets, MapPin } from "./types";
 import { type ScreenPoint, toScreenPoint, type Viewport } from "./viewport";
 
-export interface PositionedPin extends ScreenPoint {
+interface PositionedPin extends ScreenPoint {
   pin: MapPin;
   /** Drawn as a dot, because its label would cover something more important. */
   isCollapsed: boolean;

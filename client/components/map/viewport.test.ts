@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { getGridLines, getGridStepM } from "./grid";
 import { fitViewport, panViewport, toScreenPoint, zoomViewport } from "./viewport";

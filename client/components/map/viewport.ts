@@ -18,7 +18,7 @@ export interface Viewport {
   pointsPerM: number;
 }
 
-export interface EdgePadding extends MapInsets {
+interface EdgePadding extends MapInsets {
   left: number;
   right: number;
 }

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { createRoute } from "../../../dev/fixtures/routes";
 import { getTrimmableRange, MIN_TRIMMED_MS, moveTrimEdge } from "./trimRange";
