@@ -15,7 +15,7 @@ const BROWSER_ONLY_RULES = [
 ];
 
 /** Checks roles, labels and contrast. A violation fails the test without stopping it. */
-export async function expectAccessible(page: Page, screenName = "screen"): Promise<void> {
+async function expectAccessible(page: Page, screenName: string): Promise<void> {
   await waitForStableRendering(page);
   const { violations } = await new AxeBuilder({ page })
     .options({ resultTypes: ["violations"] })

@@ -7,6 +7,8 @@ import { Share } from "react-native";
 import type { FileReader, FileService, SharingService } from "@/lib/services/files";
 
 const createdFilesDirectory = new Directory(Paths.cache, "exports");
+/** Where iOS copies a file that another app opens in this one. It never removes the copy. */
+const inboxDirectory = new Directory(Paths.document, "Inbox");
 
 /**
  * Android gives no file handle for a content: URI from another app, so a copy is read. It is made
@@ -54,6 +56,7 @@ export const files: FileService = {
 
   clearCreatedFiles() {
     if (createdFilesDirectory.exists) createdFilesDirectory.delete();
+    if (inboxDirectory.exists) inboxDirectory.list().forEach((entry) => entry.delete());
   },
 };
 
