@@ -10,7 +10,7 @@ export const FAULTS = [
   "restartDuringRequest",
 ] as const;
 
-export type Fault = (typeof FAULTS)[number];
+type Fault = (typeof FAULTS)[number];
 
 interface FaultOptions {
   random: SeededRandom;

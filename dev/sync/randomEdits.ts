@@ -22,7 +22,7 @@ export class EditLog {
   readonly lastTexts = { notes: new Map<string, string>(), startNote: new Map<string, string>() };
 }
 
-export interface Editor {
+interface Editor {
   database: AccountDatabase;
   ownField: keyof EditLog["lastTexts"];
   random: SeededRandom;

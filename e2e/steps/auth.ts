@@ -13,7 +13,7 @@ export async function enterCode(page: Page, code: string): Promise<void> {
   await page.getByRole("textbox", { name: "Code" }).fill(code);
 }
 
-export async function expectSignedIn(page: Page): Promise<void> {
+async function expectSignedIn(page: Page): Promise<void> {
   await expect(page.getByRole("tab", { name: "Tracks" })).toBeVisible();
 }
 

@@ -1,5 +1,5 @@
 import { StatusBar } from "expo-status-bar";
-import type { ReactElement, ReactNode } from "react";
+import { type ReactElement, type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -19,11 +19,14 @@ interface AuthLayoutProps {
 
 /** Leaves room for the hint and the button beneath the focused field. */
 const KEYBOARD_CLEARANCE = 2 * SIZE.button + SPACING.xxl;
+/** Any smaller, the artwork is unreadable and is left out. */
+const MIN_ARTWORK_HEIGHT = 120;
 
 /** The brand on green, above a panel that holds one step of signing in. */
 export function AuthLayout({ title, tagline, children }: AuthLayoutProps): ReactElement {
   const { colors } = useTheme();
   const { top, bottom } = useSafeAreaInsets();
+  const [artworkHeight, setArtworkHeight] = useState(0);
   return (
     <View style={[styles.screen, { paddingTop: top }]}>
       <StatusBar style="light" />
@@ -42,8 +45,11 @@ export function AuthLayout({ title, tagline, children }: AuthLayoutProps): React
             {tagline && <AppText variant="heading">{tagline}</AppText>}
           </View>
         </FixedTheme>
-        <View style={styles.artwork}>
-          <TrailArtwork />
+        <View
+          style={styles.artwork}
+          onLayout={(event) => setArtworkHeight(event.nativeEvent.layout.height)}
+        >
+          {artworkHeight >= MIN_ARTWORK_HEIGHT && <TrailArtwork />}
         </View>
         <View
           style={[
@@ -66,7 +72,7 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1 },
   header: { gap: SPACING.md, paddingHorizontal: SPACING.xxl, paddingTop: SPACING.xl },
   brand: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
-  artwork: { flexGrow: 1, minHeight: SPACING.huge },
+  artwork: { flexGrow: 1, minHeight: SPACING.xxl },
   panel: {
     gap: SPACING.lg,
     padding: SPACING.xxl,

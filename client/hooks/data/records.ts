@@ -1,12 +1,11 @@
 import type { UseQueryResult } from "@tanstack/react-query";
 
-import type { Dog, Track, TrackSummary, Walk } from "@/lib/domain/records";
+import type { Dog, Track, TrackSummary } from "@/lib/domain/records";
 import { getDog, listDogs } from "@/lib/storage/dogs";
 import { type DogStatistics, getDogStatistics } from "@/lib/storage/dogTotals";
 import { listTracks, type TrackFilter, type TrackListItem } from "@/lib/storage/trackLists";
 import { getTrack, getTrackSummary } from "@/lib/storage/tracks";
 import { listWalks, type WalkFilter, type WalkListItem } from "@/lib/storage/walkLists";
-import { getWalk } from "@/lib/storage/walks";
 
 import { type LocalPagesResult, useLocalPages, useLocalQuery } from "./useLocalQuery";
 
@@ -34,10 +33,6 @@ export function useTracks(filter: TrackFilter = {}): LocalPagesResult<TrackListI
   return useLocalPages(["tracks", filter], (database, cursor) =>
     listTracks(database, filter, cursor),
   );
-}
-
-export function useWalk(walkId: string): UseQueryResult<Walk | null> {
-  return useLocalQuery(["walk", walkId], (database) => getWalk(database, walkId));
 }
 
 export function useWalks(filter: WalkFilter = {}): LocalPagesResult<WalkListItem> {

@@ -7,7 +7,7 @@ import type { Database, DatabaseService, Services } from "@/lib/services";
 
 import migrationBundle from "./migrations/bundle.json";
 
-export type StorageServices = Pick<Services, "databases" | "createId">;
+type StorageServices = Pick<Services, "databases" | "createId">;
 
 /** "local" is an edit on this phone; "remote" is a pull or an acknowledgement. */
 export type WriteOrigin = "local" | "remote";

@@ -5,7 +5,7 @@ import type { Database } from "@/lib/services";
 
 import { tracks, walks } from "./schema";
 
-export interface PeriodTotals {
+interface PeriodTotals {
   trackCount: number;
   /** This and the following figures count closed walks only. */
   walkCount: number;

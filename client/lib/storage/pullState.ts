@@ -2,7 +2,7 @@ import type { Database } from "@/lib/services";
 
 import { pullState } from "./syncSchema";
 
-export type PullState = Omit<typeof pullState.$inferSelect, "id">;
+type PullState = Omit<typeof pullState.$inferSelect, "id">;
 
 const ROW_ID = 1;
 

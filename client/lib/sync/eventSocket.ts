@@ -6,7 +6,7 @@ import { getBackoffMs } from "./backoff";
 /** "ready" follows each connection; events from the time before it may have been missed. */
 export type ServerEvent = "ready" | "sync" | "friends" | "feed";
 
-export interface EventSocket {
+interface EventSocket {
   /** Connects now, unless there is a connection already, and reconnects until `close`. */
   open(): void;
   close(): void;

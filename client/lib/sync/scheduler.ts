@@ -3,7 +3,7 @@ import { ApiError } from "@/lib/api/errors";
 import { getBackoffMs } from "./backoff";
 import { type RunContext, type RunRequest, type RunResult, runSync } from "./runner";
 
-export interface SyncScheduler {
+interface SyncScheduler {
   /** Resolves with the result of a run that starts after this call. */
   requestRun(request?: Partial<RunRequest>): Promise<RunResult>;
   /** Resolves when no run is under way. Abort the context's signal first. */
