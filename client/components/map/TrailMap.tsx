@@ -3,6 +3,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 
 import { SPACING } from "@/constants/theme";
 import { useServices } from "@/contexts/ServicesContext";
+import { useLayoutSize } from "@/hooks/useLayoutSize";
 import { useUnits } from "@/hooks/useUnits";
 import type { Weather } from "@/lib/domain/records";
 
@@ -50,6 +51,9 @@ export function TrailMap({
   const [detachedKey, setDetachedKey] = useState<string | null>(null);
   const activeCamera = useMemo(() => camera ?? fitLayers(layers), [camera, layers]);
 
+  const notes = useLayoutSize();
+  const notesHeight = notes.size?.height ?? 0;
+
   const viewKey = `${baseLayer === "plain"}-${cameraKey}`;
   const isDetached = detachedKey === viewKey;
   if (detachedKey !== null && !isDetached) setDetachedKey(null);
@@ -62,7 +66,7 @@ export function TrailMap({
           {...viewProps}
           layers={layers}
           camera={activeCamera}
-          insets={insets}
+          insets={{ ...insets, top: insets.top + notesHeight }}
           units={units}
           baseLayer={baseLayer}
           isInteractive={isInteractive}
@@ -70,7 +74,7 @@ export function TrailMap({
           onDetach={() => setDetachedKey(viewKey)}
         />
       )}
-      <View style={[styles.notes, { top: insets.top + SPACING.sm }]}>
+      <View onLayout={notes.onLayout} style={[styles.notes, { top: insets.top + SPACING.sm }]}>
         {legend && <MapLegend items={legend} />}
         {wind && <WindChip wind={wind} units={units} />}
       </View>
