@@ -18,7 +18,7 @@ import {
 } from "./recorderFixture";
 import type { RecordingCase } from "./recordingCase";
 
-export interface CaseResult extends Metrics {
+interface CaseResult extends Metrics {
   lengthM: number;
   announcedM: number[];
   autoEnded: boolean;

@@ -10,7 +10,7 @@ import {
 import type { RecordingSettings } from "@/lib/recording/types";
 import type { LocationAccess } from "@/lib/services/location";
 
-export interface LocationAccessState {
+interface LocationAccessState {
   /** Undefined until the phone has answered. */
   access: LocationAccess | undefined;
   problem: AccessProblem | null;

@@ -17,7 +17,7 @@ export interface LayDraft {
   lengthM: number;
 }
 
-export type DraftProblem = "too_short" | "no_marker";
+type DraftProblem = "too_short" | "no_marker";
 
 /** Path points are about 3 m apart, so a larger offset means that the marker's fix was wrong. */
 const MAX_MARKER_OFFSET_M = 10;
