@@ -67,7 +67,7 @@ test("a double tap on Save adds one dog with all its details", async ({ phone: {
 
   // Without a screen transition, the second click lands on the tab bar.
   await openDogsTab(page);
-  await expect(getDogCard(page, "Tøyen")).toContainText(/Dachshund · \d+ years/);
+  await expect(getDogCard(page, "Tøyen")).toContainText(/Dachshund · \d+\syears/);
   await openDog(page, "Tøyen");
   await pressButton(page, "Edit dog");
   await expect(page.getByLabel("Birth date", { exact: true })).toHaveValue("2021-04-03");

@@ -7,7 +7,7 @@ import { useUnits } from "@/hooks/useUnits";
 import type { ProgressMetric } from "@/lib/analysis/progress";
 import type { ProgressPoint } from "@/lib/analysis/progressSeries";
 import { MS_PER_DAY } from "@/lib/domain/time";
-import { formatShortDate } from "@/lib/format/time";
+import { formatDate, formatShortDate } from "@/lib/format/time";
 import {
   formatNumber,
   formatPercent,
@@ -27,14 +27,9 @@ interface ProgressChartProps {
 
 /** Keeps the time axis wide enough for a tick per day, also around a single walk. */
 const TIME_MARGIN_MS = 2 * MS_PER_DAY;
-const MAX_SPAN_FOR_DAY_TICKS_MS = 180 * MS_PER_DAY;
+const MAX_SPAN_WITHOUT_YEAR_MS = 365 * MS_PER_DAY;
 const MAX_DOT_COUNT = 24;
 const MIN_DISTANCE_AXIS_MAX = 20;
-
-function formatMonthTick(t: number): string {
-  const date = new Date(t);
-  return date.getMonth() === 0 ? String(date.getFullYear()) : formatShortDate(t);
-}
 
 export function ProgressChart({
   metric,
@@ -64,7 +59,7 @@ export function ProgressChart({
       xScale="time"
       xDomain={[start - TIME_MARGIN_MS, end + TIME_MARGIN_MS]}
       yDomain={[0, isDistance ? MIN_DISTANCE_AXIS_MAX : 100]}
-      formatXTick={end - start > MAX_SPAN_FOR_DAY_TICKS_MS ? formatMonthTick : formatShortDate}
+      formatXTick={end - start > MAX_SPAN_WITHOUT_YEAR_MS ? formatDate : formatShortDate}
       formatYTick={isDistance ? formatDistanceTick : formatPercent}
     />
   );

@@ -12,7 +12,7 @@ const MAX_SPIKE_FIX_COUNT = 10;
 /** After the start or a signal loss, this many consistent fixes confirm the position. */
 const CONFIRMATION_FIX_COUNT = 5;
 
-export interface JumpFilter {
+interface JumpFilter {
   /** Takes fixes in ascending time, and returns those that `fix` confirms, possibly itself. */
   addFix(fix: Fix): Fix[];
   /** Returns the fixes that are consistent so far but still await confirmation. */

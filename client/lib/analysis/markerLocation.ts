@@ -4,14 +4,14 @@ import type { Marker } from "@/lib/domain/records";
 
 import { getPlanarDistanceM, type PlanarPoint } from "./projection";
 import type { Trail } from "./trail";
-import { projectOntoSegment, type SegmentIndex } from "./trailSegments";
+import { projectOntoSegment, type SegmentIndex, type SegmentProjection } from "./trailSegments";
 import type { Vertex } from "./vertices";
 
-/** Within this distance of the layer's position at `marker.t`, that time selects the trail part. */
-const MAX_TIME_MATCH_DISTANCE_M = 20;
+/** Every part of the trail within this radius of a marker may be the one it was placed on. */
+const NEARBY_RADIUS_M = 20;
 
-/** How far along the trail the projection may be from the position at `marker.t`. */
-const MAX_TIME_MATCH_SHIFT_M = 2 * MAX_TIME_MATCH_DISTANCE_M;
+/** Of those, a part within this trail distance of the position at `marker.t` is preferred. */
+const MAX_TIME_MATCH_SHIFT_M = 2 * NEARBY_RADIUS_M;
 
 export interface LocatedMarker extends PlanarPoint {
   marker: Marker;
@@ -25,16 +25,22 @@ function getMarkerTrailDistanceM(
   layerPosition: Vertex,
   { segments, findWithin }: SegmentIndex,
 ): number {
-  const layerDistanceM = getPlanarDistanceM(point, layerPosition);
-  const projections = findWithin(point, layerDistanceM).map((index) =>
-    projectOntoSegment(point, segments[index]),
-  );
-  const getCostM = ({ deviationM, trailDistanceM }: (typeof projections)[number]): number => {
-    const shiftM = Math.abs(trailDistanceM - layerPosition.distanceM);
-    const isOtherPart = shiftM > MAX_TIME_MATCH_SHIFT_M;
-    return layerDistanceM <= MAX_TIME_MATCH_DISTANCE_M && isOtherPart ? Infinity : deviationM;
-  };
-  return least(projections, getCostM)?.trailDistanceM ?? layerPosition.distanceM;
+  const projectWithin = (radiusM: number): SegmentProjection[] =>
+    findWithin(point, radiusM)
+      .map((index) => projectOntoSegment(point, segments[index]))
+      .filter((projection) => projection.deviationM <= radiusM);
+  const isOnLayersPart = ({ trailDistanceM }: SegmentProjection): boolean =>
+    Math.abs(trailDistanceM - layerPosition.distanceM) <= MAX_TIME_MATCH_SHIFT_M;
+
+  // An imported marker can lack a meaningful time, or lie far from the trail.
+  const nearby = projectWithin(NEARBY_RADIUS_M);
+  const isTimed = getPlanarDistanceM(point, layerPosition) <= NEARBY_RADIUS_M;
+  const matching = isTimed ? nearby.filter(isOnLayersPart) : [];
+  const candidates =
+    [matching, nearby].find((projections) => projections.length > 0) ??
+    projectWithin(getPlanarDistanceM(point, layerPosition));
+  const nearest = least(candidates, (projection) => projection.deviationM);
+  return nearest?.trailDistanceM ?? layerPosition.distanceM;
 }
 
 /** Returns `markers` in `seq` order, with their positions along the trail. */

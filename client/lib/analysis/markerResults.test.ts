@@ -110,3 +110,12 @@ test("a marker on the way back of a doubled trail lies on the later pass", () =>
   const track = buildTrack({ steps: [{ to: [0, 100] }, { to: [0, 30] }] });
   expect(analyzeRoute(track, []).markers[0].trailDistanceM).toBeGreaterThan(160);
 });
+
+test.each([5, 80])(
+  "an untimed marker %d m beside the trail takes the nearest trail distance",
+  (westM) => {
+    const track = buildTrack({ markerPlans: [{ kind: "wound", at: [-westM, 90] }] });
+    const markers = track.markers.map((marker) => ({ ...marker, t: 0 }));
+    expect(analyzeRoute({ ...track, markers }, []).markers[0].trailDistanceM).toBeCloseTo(90, 0);
+  },
+);

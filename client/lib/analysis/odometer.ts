@@ -12,7 +12,7 @@ const MAX_STEP_M = 10;
 const MAX_STATIONARY_DRIFT_M = 20;
 
 /** Takes fixes in ascending time and returns the distance so far, which never decreases. */
-export type Odometer = (fix: Fix) => number;
+type Odometer = (fix: Fix) => number;
 
 export function createOdometer(): Odometer {
   let previous: Fix | undefined;

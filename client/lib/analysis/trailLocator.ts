@@ -17,7 +17,7 @@ const MAX_CONTINUITY_DEVIATION_M = 50;
 /** Keeps the segment that defines a search radius inside it despite rounding. */
 const RADIUS_TOLERANCE_M = 1e-6;
 
-export interface TrailLocation {
+interface TrailLocation {
   trailDistanceM: number;
   /** The shortest distance to any part of the trail, positive on the right of the chosen part. */
   driftM: number;
@@ -25,7 +25,7 @@ export interface TrailLocation {
 }
 
 /** Takes points in walking order, each with the unit vector of its movement. */
-export type TrailLocator = (point: PlanarPoint, heading: PlanarPoint) => TrailLocation;
+type TrailLocator = (point: PlanarPoint, heading: PlanarPoint) => TrailLocation;
 
 function getPenaltyM(
   candidate: SegmentProjection,

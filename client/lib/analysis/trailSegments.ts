@@ -10,7 +10,7 @@ const INDEX_NODE_SIZE = 8;
 /** Up to this radius a box search is cheaper than a radius search; beyond, the box holds too much. */
 const MAX_BOX_SEARCH_RADIUS_M = 50;
 
-export interface TrailSegment {
+interface TrailSegment {
   index: number;
   from: Vertex;
   to: Vertex;

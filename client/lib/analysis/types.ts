@@ -9,7 +9,7 @@ export type WalkInput = Pick<Walk, "path" | "start" | "end" | "corridorM" | "lin
   Partial<Pick<Walk, "trim" | "relaidAt" | "walkWeather">>;
 
 /** Relative to the direction in which the trail was laid. */
-export type Side = "left" | "right";
+type Side = "left" | "right";
 
 /** A walk point with its relation to the trail. */
 export interface WalkSample extends Coordinate {

@@ -25,5 +25,6 @@ export function describeDog(
   { breed, birthDate }: Pick<Dog, "breed" | "birthDate">,
   now: EpochMs,
 ): string {
-  return [breed, birthDate && formatDogAge(birthDate, now)].filter(Boolean).join(" · ");
+  const age = birthDate && formatDogAge(birthDate, now).replace(" ", "\u00A0");
+  return [breed, age].filter(Boolean).join(" · ");
 }
