@@ -10,6 +10,7 @@ import type { WalkRecords } from "@/hooks/result/useWalkRecords";
 import { useUnits } from "@/hooks/useUnits";
 import {
   buildComparison,
+  canShareMap,
   hasGpsFault,
   haveSameCorridor,
   type WalkPair,
@@ -62,7 +63,7 @@ export function Comparison({ first, second, onChangeSecond }: ComparisonProps): 
       }
     >
       <ComparisonMaps pair={pair} isRevealed={isRevealed} />
-      <ComparisonHeading pair={pair} />
+      <ComparisonHeading pair={pair} hasLineColors={canShareMap(pair, isRevealed)} />
       {!isRevealed && pair.some(({ track }) => track.hidden) && (
         <Notice
           tone="neutral"

@@ -11,19 +11,22 @@ import { formatDate } from "@/lib/format/time";
 
 interface ComparisonHeadingProps {
   pair: WalkPair;
+  /** Marks each walk with the colour of its line on the shared map. */
+  hasLineColors: boolean;
 }
 
-/** The colours of the two walks' lines on the map. */
 const WALK_COLORS: ColorName[] = ["walk", "comparison"];
 
-export function ComparisonHeading({ pair }: ComparisonHeadingProps): ReactElement {
+export function ComparisonHeading({ pair, hasLineColors }: ComparisonHeadingProps): ReactElement {
   const { colors } = useTheme();
   return (
     <View style={styles.columns}>
       {pair.map(({ walk, track, dogName }, index) => (
         <Card key={walk.id} accessible style={styles.card}>
-          <View style={[styles.line, { backgroundColor: colors[WALK_COLORS[index]] }]} />
-          <AppText variant="heading" numberOfLines={2}>
+          {hasLineColors && (
+            <View style={[styles.line, { backgroundColor: colors[WALK_COLORS[index]] }]} />
+          )}
+          <AppText variant="bodyStrong" numberOfLines={2}>
             {dogName}
           </AppText>
           <AppText variant="captionStrong">{formatDate(walk.start)}</AppText>

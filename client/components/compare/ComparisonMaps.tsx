@@ -6,7 +6,7 @@ import { MapThumbnail } from "@/components/map/MapThumbnail";
 import { TrailMap } from "@/components/map/TrailMap";
 import { RADIUS, SPACING } from "@/constants/theme";
 import type { AnalyzedWalk } from "@/lib/compare/analyzedWalk";
-import { isSameTrail, type WalkPair } from "@/lib/compare/comparison";
+import { canShareMap, isSameTrail, type WalkPair } from "@/lib/compare/comparison";
 import { formatDate } from "@/lib/format/time";
 
 interface ComparisonMapsProps {
@@ -52,15 +52,15 @@ function SharedMap({ pair: [first, second] }: Pick<ComparisonMapsProps, "pair">)
 
 /** One map for two walks of the same trail, or else a thumbnail for each. */
 export function ComparisonMaps({ pair, isRevealed }: ComparisonMapsProps): ReactElement {
-  const isShared = isSameTrail(pair[0].track, pair[1].track);
-  const isConcealed = pair.map(({ track }) => track.hidden && !isRevealed);
-  if (isShared && !isConcealed.includes(true)) return <SharedMap pair={pair} />;
+  if (canShareMap(pair, isRevealed)) return <SharedMap pair={pair} />;
+  // A visible copy of a hidden trail would give its route away.
+  const isCopyOfHidden = isSameTrail(pair[0].track, pair[1].track);
   return (
     <View style={styles.thumbnails}>
-      {pair.map(({ walk, track }, index) => (
+      {pair.map(({ walk, track }) => (
         <MapThumbnail
           key={walk.id}
-          trackOutline={isShared || isConcealed[index] ? null : track.outline}
+          trackOutline={isCopyOfHidden || (track.hidden && !isRevealed) ? null : track.outline}
           walkOutline={walk.outline}
           style={styles.thumbnail}
         />

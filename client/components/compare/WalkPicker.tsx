@@ -7,14 +7,13 @@ import { ChipRow } from "@/components/ChipRow";
 import { EmptyState } from "@/components/EmptyState";
 import { ErrorState } from "@/components/ErrorState";
 import { SkeletonList } from "@/components/Skeleton";
+import { WalkCard } from "@/components/WalkCard";
 import { SPACING } from "@/constants/theme";
 import { useDogs, useWalks } from "@/hooks/data/records";
 import type { WalkRecords } from "@/hooks/result/useWalkRecords";
 import { useBottomInset } from "@/hooks/useBottomInset";
 import { formatDate } from "@/lib/format/time";
 import type { WalkFilter } from "@/lib/storage/walkLists";
-
-import { WalkChoiceCard } from "./WalkChoiceCard";
 
 interface WalkPickerProps {
   /** The walk that the choice will be compared with. */
@@ -60,11 +59,14 @@ export function WalkPicker({ first, onSelect }: WalkPickerProps): ReactElement {
   const paddingBottom = useBottomInset() + SPACING.xxl;
   const [filter, setFilter] = useState<WalkFilter>({});
   const walks = useWalks(filter);
+  const otherWalks = walks.data?.filter((walk) => walk.id !== first.walk.id);
+  const isFiltered = Boolean(filter.dogId ?? filter.trackId);
+  const isOnlyWalk = !isFiltered && otherWalks?.length === 0;
 
   function renderEmptyList(): ReactElement {
     if (walks.isPending) return <SkeletonList heights={[96, 96, 96]} />;
     if (walks.isError) return <ErrorState error={walks.error} onRetry={walks.refetch} />;
-    return filter.dogId || filter.trackId ? (
+    return isFiltered ? (
       <EmptyState
         icon="filter"
         title="No other walk here"
@@ -82,23 +84,26 @@ export function WalkPicker({ first, onSelect }: WalkPickerProps): ReactElement {
 
   return (
     <FlatList
-      data={walks.data?.filter((walk) => walk.id !== first.walk.id)}
+      data={otherWalks}
       keyExtractor={(walk) => walk.id}
       onEndReached={walks.loadMore}
       contentContainerStyle={[styles.list, { paddingBottom }]}
       ListHeaderComponent={
-        <View style={styles.header}>
-          <AppText color="textSecondary">
-            Choose a walk to set beside {first.dogName} on {formatDate(first.walk.start)}.
-          </AppText>
-          <FilterChips trackId={first.track.id} filter={filter} onChange={setFilter} />
-        </View>
+        isOnlyWalk ? null : (
+          <View style={styles.header}>
+            <AppText color="textSecondary">
+              Choose a walk to set beside {first.dogName} on {formatDate(first.walk.start)}.
+            </AppText>
+            <FilterChips trackId={first.track.id} filter={filter} onChange={setFilter} />
+          </View>
+        )
       }
       ListEmptyComponent={renderEmptyList()}
       renderItem={({ item }) => (
-        <WalkChoiceCard
+        <WalkCard
           walk={item}
-          isSameTrail={item.trackId === first.track.id}
+          title={item.dogName}
+          subtitle={item.trackId === first.track.id ? "Same trail" : item.trackName}
           onPress={() => onSelect(item.id)}
         />
       )}

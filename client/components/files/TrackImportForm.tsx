@@ -78,8 +78,9 @@ export function TrackImportForm({
       onPress={handleSubmit(saveTrack)}
     />
   );
+  // With typed changes, Back goes through the navigator, so that the guard asks first.
   return (
-    <Screen title="Import a trail" onBack={onBack} footer={footer}>
+    <Screen title="Import a trail" onBack={isDirty ? undefined : onBack} footer={footer}>
       {leadingFields}
       {duplicate && !save.isSuccess && (
         <Notice
@@ -95,7 +96,7 @@ export function TrackImportForm({
       {needsLayingTime && (
         <Field
           label="When was it laid?"
-          hint="The file has no times. The trail's age counts from this."
+          hint="The file has no recorded times. The trail's age counts from this."
         >
           <views.DatePicker
             mode="datetime"

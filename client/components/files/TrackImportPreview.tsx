@@ -7,8 +7,9 @@ import { TrackMap } from "@/components/tracks/TrackMap";
 import { useUnits } from "@/hooks/useUnits";
 import type { TrackDraft } from "@/lib/files/import/trackImport";
 import { formatCount } from "@/lib/format/labels";
-import { formatClockTime, formatDate } from "@/lib/format/time";
+import { formatClockTime, formatDate, getAgeFigure } from "@/lib/format/time";
 import { formatNumber, getDistanceFigure } from "@/lib/format/units";
+import { getTrackAgeH } from "@/lib/tracks/ageing";
 
 interface TrackImportPreviewProps {
   draft: TrackDraft;
@@ -38,6 +39,8 @@ export function TrackImportPreview({ draft, isHidden }: TrackImportPreviewProps)
   if (!isHidden) {
     figures.push({ label: "Length", ...getDistanceFigure(track.lengthM, units) });
     figures.push({ label: "Markers", value: formatNumber(track.markers.length) });
+  } else if (!needsLayingTime) {
+    figures.push({ label: "Age", ...getAgeFigure(getTrackAgeH(track, track.createdAt)) });
   }
   return (
     <>

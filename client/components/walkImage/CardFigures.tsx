@@ -34,7 +34,7 @@ function WeatherLine({ weather }: { weather: Weather }): ReactElement {
       </CardText>
       <Icon name="wind" size={12} color="textSecondary" />
       <CardText variant="caption" style={styles.reading}>
-        {formatWindSpeed(weather.windMs, units)} {formatCompassPoint(weather.windDirDeg)}
+        {formatWindSpeed(weather.windMs, units)} from {formatCompassPoint(weather.windDirDeg)}
       </CardText>
       <CardText variant="caption" color="textSecondary" align="right" style={styles.credit}>
         Weather data by {weather.source}
@@ -85,6 +85,6 @@ const styles = StyleSheet.create({
   },
   label: { fontSize: 10, lineHeight: 14 },
   weather: { flexDirection: "row", alignItems: "center", gap: 3 },
-  reading: { marginRight: SPACING.xs, fontSize: 10 },
-  credit: { flex: 1, fontSize: 7 },
+  reading: { marginRight: SPACING.xs, fontSize: 9.5 },
+  credit: { flex: 1, fontSize: 6.5 },
 });

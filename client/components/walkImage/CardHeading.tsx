@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { Image, StyleSheet, View } from "react-native";
 
 import type { TextVariant } from "@/components/AppText";
 import { Icon } from "@/components/icons/Icon";
@@ -8,6 +8,8 @@ import { HeldRing } from "@/components/result/HeldRing";
 import { RADIUS, SPACING } from "@/constants/theme";
 import { TONE_COLORS } from "@/constants/tones";
 import { useTheme } from "@/contexts/ThemeContext";
+import { useDog } from "@/hooks/data/records";
+import { useDogPhoto } from "@/hooks/data/useDogPhoto";
 import type { WalkRecords } from "@/hooks/result/useWalkRecords";
 import { isBlindWalk } from "@/lib/domain/blind";
 import { countPutBacks, formatOutcome, TRACK_TYPE_LABELS } from "@/lib/format/labels";
@@ -19,9 +21,28 @@ interface CardHeadingProps extends WalkRecords {
   isScored: boolean;
 }
 
-function getNameVariant(name: string): TextVariant {
-  if (name.length <= 10) return "display";
-  return name.length <= 16 ? "title" : "bodyStrong";
+/** The photo takes the width of about this many characters of the name. */
+const PHOTO_WIDTH_IN_CHARACTERS = 3;
+
+function getNameVariant(characterCount: number): TextVariant {
+  if (characterCount <= 10) return "display";
+  if (characterCount <= 14) return "title";
+  return characterCount <= 32 ? "bodyStrong" : "smallStrong";
+}
+
+function DogName({ dogId, name }: { dogId: string; name: string }): ReactElement {
+  const photoUri = useDogPhoto({ dogId, photoUrl: useDog(dogId).data?.photoUrl ?? null });
+  const variant = getNameVariant(name.length + (photoUri ? PHOTO_WIDTH_IN_CHARACTERS : 0));
+  return (
+    <View style={styles.name}>
+      {photoUri && (
+        <Image aria-hidden source={{ uri: photoUri }} fadeDuration={0} style={styles.photo} />
+      )}
+      <CardText variant={variant} numberOfLines={3} style={styles.text}>
+        {name}
+      </CardText>
+    </View>
+  );
 }
 
 function OutcomeLine({
@@ -47,9 +68,7 @@ export function CardHeading({ walk, track, dogName, isScored }: CardHeadingProps
   return (
     <View style={styles.heading}>
       <View style={styles.text}>
-        <CardText variant={getNameVariant(dogName)} numberOfLines={2}>
-          {dogName}
-        </CardText>
+        <DogName dogId={walk.dogId} name={dogName} />
         <CardText variant="caption" color="textSecondary">
           {details.join(" · ")}
         </CardText>
@@ -65,6 +84,8 @@ export function CardHeading({ walk, track, dogName, isScored }: CardHeadingProps
 const styles = StyleSheet.create({
   heading: { flexDirection: "row", alignItems: "flex-start", gap: SPACING.xs },
   text: { flex: 1 },
+  name: { flexDirection: "row", alignItems: "center", gap: 10, marginBottom: 2 },
+  photo: { width: 44, height: 44, borderRadius: 22 },
   outcome: { flexDirection: "row", alignItems: "center", gap: SPACING.xs, marginTop: SPACING.xs },
   // The ring overlaps the map's lower edge.
   ring: { marginTop: -40, marginRight: -6, padding: 6, borderRadius: RADIUS.pill },

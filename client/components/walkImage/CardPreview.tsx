@@ -5,7 +5,7 @@ import { FLOATING_SHADOW, RADIUS } from "@/constants/theme";
 import { useTheme } from "@/contexts/ThemeContext";
 import { useLayoutSize } from "@/hooks/useLayoutSize";
 
-import { CARD_SIZE } from "./WalkCard";
+import { CARD_SIZE } from "./ImageCard";
 
 interface CardPreviewProps {
   /** A card of `CARD_SIZE`. */

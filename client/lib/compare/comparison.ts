@@ -24,6 +24,12 @@ export function isSameTrail(first: TrackSummary, second: TrackSummary): boolean 
   return (first.originId ?? first.id) === (second.originId ?? second.id);
 }
 
+/** Whether both walks may be drawn on one map: the same trail, and not hidden from the user. */
+export function canShareMap(pair: WalkPair, isRevealed: boolean): boolean {
+  const isVisible = isRevealed || pair.every(({ track }) => !track.hidden);
+  return isVisible && isSameTrail(pair[0].track, pair[1].track);
+}
+
 /** Compares the widths as they are shown, so that 15 m and 16 yd do not count as different. */
 export function haveSameCorridor([first, second]: WalkPair, units: Units): boolean {
   const formatCorridor = ({ walk }: AnalyzedWalk): string =>

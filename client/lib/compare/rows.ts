@@ -1,4 +1,3 @@
-import { applyCorrections } from "@/lib/analysis/corrections";
 import { isBlindWalk } from "@/lib/domain/blind";
 import type { Units, Walk } from "@/lib/domain/records";
 import { countPutBacks, TRACK_TYPE_LABELS } from "@/lib/format/labels";
@@ -12,6 +11,7 @@ import {
   formatTemperature,
   formatWindSpeed,
 } from "@/lib/format/units";
+import { countWorkedMarkers } from "@/lib/result/markerStatus";
 
 import type { AnalyzedWalk } from "./analyzedWalk";
 
@@ -27,9 +27,8 @@ export interface RowDefinition {
 }
 
 function formatWorkedMarkers({ analysis, walk }: AnalyzedWalk): string {
-  const results = applyCorrections(analysis, walk);
-  const workedCount = results.filter((result) => result.effectiveVerdict === "worked").length;
-  return `${workedCount} of ${results.length}`;
+  const { workedCount, expectedCount } = countWorkedMarkers(analysis, walk);
+  return `${workedCount} of ${expectedCount}`;
 }
 
 export const ROWS_BY_SECTION: Record<string, RowDefinition[]> = {

@@ -13,11 +13,12 @@ import { listTracksByOrigin } from "./tracks";
 const START_SEARCH_MARGIN_M = 100;
 const MAX_CANDIDATE_COUNT = 12;
 
-/** Finds a stored track with the same origin as `track`, or else with the same route. */
+/** Finds a stored track with the origin of `track`, a hidden one first, or else with its route. */
 export function findDuplicateTrack(database: Database, track: TrackSummary): TrackSummary | null {
-  const [relative] = track.originId ? listTracksByOrigin(database, track.originId) : [];
+  const relatives = track.originId ? listTracksByOrigin(database, track.originId) : [];
   return (
-    relative ??
+    relatives.find((relative) => relative.hidden) ??
+    relatives.at(0) ??
     database.select().from(tracks).where(eq(tracks.outline, track.outline)).limit(1).get() ??
     null
   );

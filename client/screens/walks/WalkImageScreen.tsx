@@ -7,7 +7,7 @@ import { RecordLoader } from "@/components/RecordLoader";
 import { Screen } from "@/components/Screen";
 import { SegmentedControl } from "@/components/SegmentedControl";
 import { CardPreview } from "@/components/walkImage/CardPreview";
-import { IMAGE_SIZE, WalkCard } from "@/components/walkImage/WalkCard";
+import { IMAGE_SIZE, ImageCard } from "@/components/walkImage/ImageCard";
 import type { ColorScheme } from "@/constants/theme";
 import { useServices } from "@/contexts/ServicesContext";
 import { FixedTheme } from "@/contexts/ThemeContext";
@@ -34,7 +34,7 @@ function WalkImage(records: WalkRecords): ReactElement {
     <Screen title="Share image" footer={<Button label="Share" icon="share" onPress={shareImage} />}>
       <CardPreview>
         <FixedTheme scheme={scheme}>
-          <WalkCard ref={card} {...records} />
+          <ImageCard ref={card} {...records} />
         </FixedTheme>
       </CardPreview>
       <SegmentedControl

@@ -17,7 +17,7 @@ import { CardFigures } from "./CardFigures";
 import { CardHeading } from "./CardHeading";
 import { CardText } from "./CardText";
 
-interface WalkCardProps extends WalkRecords {
+interface ImageCardProps extends WalkRecords {
   ref: Ref<View>;
 }
 
@@ -26,7 +26,10 @@ export const CARD_SIZE = { width: 360, height: 450 };
 export const IMAGE_SIZE = { width: 1080, height: 1350 };
 
 /** The brand and the legend cover the top of the map. */
-const MAP_INSETS = { top: 20, bottom: 0 };
+const MAP_INSETS = { top: 28, bottom: 0 };
+
+/** More do not fit beside the brand. */
+const MAX_LEGEND_ITEM_COUNT = 3;
 
 function Brand(): ReactElement {
   return (
@@ -40,7 +43,7 @@ function Brand(): ReactElement {
 }
 
 /** The picture of a walk that users share. It names no place and shows no coordinates. */
-export function WalkCard({ ref, ...records }: WalkCardProps): ReactElement {
+export function ImageCard({ ref, ...records }: ImageCardProps): ReactElement {
   const { walk, track } = records;
   const { colors } = useTheme();
   const units = useUnits();
@@ -61,7 +64,7 @@ export function WalkCard({ ref, ...records }: WalkCardProps): ReactElement {
       />
       <View style={styles.mapNotes}>
         <Brand />
-        <MapLegend items={listLegendItems(layers).slice(0, 3)} />
+        <MapLegend items={listLegendItems(layers).slice(0, MAX_LEGEND_ITEM_COUNT)} />
       </View>
       <View style={styles.panel}>
         <CardHeading {...records} isScored={isScored} />
@@ -88,7 +91,7 @@ const styles = StyleSheet.create({
     height: 28,
     paddingHorizontal: 10,
     borderRadius: RADIUS.pill,
-    backgroundColor: BRAND.green,
+    backgroundColor: BRAND.deepGreen,
   },
   panel: { gap: SPACING.sm, paddingHorizontal: SPACING.xl, paddingTop: 10, paddingBottom: 14 },
 });
