@@ -1,16 +1,15 @@
 import { type ReactElement, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
 import { Sheet } from "@/components/Sheet";
-import { ContourLines } from "@/components/tracks/ContourLines";
-import { BRAND, RADIUS, SPACING } from "@/constants/theme";
+import { SPACING } from "@/constants/theme";
 import { useUser } from "@/contexts/SessionContext";
-import { FixedTheme } from "@/contexts/ThemeContext";
 import { type CodeLink, formatCode } from "@/lib/social/codes";
 import { buildFriendInvitation } from "@/lib/social/invitations";
 
+import { BrandCard } from "./BrandCard";
 import { QrTile } from "./QrTile";
 import { ShareableCode } from "./ShareableCode";
 
@@ -21,28 +20,22 @@ export function MyCodeCard(): ReactElement {
 
   return (
     <>
-      <FixedTheme scheme="dark">
-        <View style={styles.card}>
-          <ContourLines />
-          <QrTile link={link} size={120} />
-          <View style={styles.text}>
-            <AppText variant="label" color="action">
-              My code
-            </AppText>
-            <AppText variant="title" selectable>
-              {formatCode(friendCode)}
-            </AppText>
-            <Button
-              label="Share"
-              accessibilityLabel="Share my code"
-              icon="share-2"
-              size="small"
-              onPress={() => setIsSheetOpen(true)}
-              style={styles.button}
-            />
-          </View>
-        </View>
-      </FixedTheme>
+      <BrandCard picture={<QrTile link={link} size={120} />}>
+        <AppText variant="label" color="action">
+          My code
+        </AppText>
+        <AppText variant="figure" selectable>
+          {formatCode(friendCode)}
+        </AppText>
+        <Button
+          label="Share"
+          accessibilityLabel="Share my code"
+          icon="share-2"
+          size="small"
+          onPress={() => setIsSheetOpen(true)}
+          style={styles.button}
+        />
+      </BrandCard>
       <Sheet title="My code" isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)}>
         <ShareableCode
           link={link}
@@ -56,15 +49,5 @@ export function MyCodeCard(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: SPACING.lg,
-    padding: SPACING.lg,
-    borderRadius: RADIUS.card,
-    backgroundColor: BRAND.green,
-    overflow: "hidden",
-  },
-  text: { flex: 1, gap: 2 },
   button: { alignSelf: "flex-start", marginTop: SPACING.sm },
 });

@@ -78,11 +78,15 @@ export const PostCard = memo(function PostCard({ post, isOwn, now }: PostCardPro
             {facts.join(" · ")}
           </AppText>
           <View style={styles.badges}>
-            <OutcomeBadge outcome={post.outcome} putBackCount={post.putBackCount} />
+            <OutcomeBadge outcome={post.outcome} />
+            {post.putBackCount > 0 && (
+              <Badge label={`Put back ${post.putBackCount}×`} icon="rotate-ccw" />
+            )}
             <Badge label={TRACK_TYPE_LABELS[post.type]} icon={post.type} />
           </View>
         </View>
-        <HeldRing heldPct={post.heldPct} />
+        {/* A walk with no distance had no GPS, which says nothing about the dog. */}
+        <HeldRing heldPct={post.distanceM > 0 ? post.heldPct : null} />
       </View>
     </Card>
   );
