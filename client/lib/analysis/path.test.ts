@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { getRouteTime } from "../../../dev/fixtures/analyzeRoute";
 import { createRoute, toCoordinate } from "../../../dev/fixtures/routes";

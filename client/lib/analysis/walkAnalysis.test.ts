@@ -1,5 +1,5 @@
 import CheapRuler from "cheap-ruler";
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { MS_PER_HOUR } from "@/lib/domain/time";
 
