@@ -1,5 +1,6 @@
 """Background jobs. Every process runs them; each is idempotent or claims its rows."""
 
+import asyncio
 import logging
 from collections.abc import Awaitable, Callable
 from datetime import UTC
@@ -46,5 +47,7 @@ def create_scheduler(context: Context) -> AsyncIOScheduler:
 async def _run_job(job: Job, context: Context) -> None:
     try:
         await job(context)
+    except* asyncio.CancelledError:
+        logger.info("%s was cancelled by shutdown", job.__name__)
     except* DATABASE_ERRORS as errors:
         logger.warning("%s failed: %s", job.__name__, type(errors.exceptions[0]).__name__)
