@@ -66,3 +66,12 @@ test("a response that stalls after its headers times out", async () => {
   });
   expect(await watchFailure(api.GET("/friends"))(10_000)).toBe("timeout");
 });
+
+test.each([
+  ["application/json", '[{"id":'],
+  ["image/jpeg", "half"],
+])("a cut-off %s body is reported as offline", async (contentType, body) => {
+  const headers = { "Content-Type": contentType, "Content-Length": "100" };
+  const api = createApi(async () => new Response(body, { headers }));
+  await expect(api.GET("/friends")).rejects.toMatchObject({ isOffline: true });
+});
