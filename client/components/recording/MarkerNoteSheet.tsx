@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 
 import { Button } from "@/components/Button";
 import { Sheet } from "@/components/Sheet";
@@ -17,11 +17,9 @@ interface MarkerNoteSheetProps {
 /** Each keystroke is stored, so closing the sheet in any way keeps the note. */
 export function MarkerNoteSheet({ marker, onClose }: MarkerNoteSheetProps): ReactElement {
   const recorder = useRecorder();
-  const [text, setText] = useState(marker.note ?? "");
 
-  function changeNote(newText: string): void {
-    setText(newText);
-    recorder.session?.setMarkerNote(marker, cleanText(newText) || null);
+  function changeNote(text: string): void {
+    recorder.session?.setMarkerNote(marker, cleanText(text) || null);
   }
 
   return (
@@ -29,7 +27,7 @@ export function MarkerNoteSheet({ marker, onClose }: MarkerNoteSheetProps): Reac
       <TextField
         label="Note"
         placeholder="Under the big spruce"
-        value={text}
+        defaultValue={marker.note ?? ""}
         maxLength={MAX_NOTES_LENGTH}
         multiline
         onChangeText={changeNote}

@@ -10,6 +10,7 @@ import { SetupScreen } from "@/components/recording/SetupScreen";
 import { WalkOptions } from "@/components/recording/WalkOptions";
 import { WalkTrackCard } from "@/components/recording/WalkTrackCard";
 import { CorridorStepper } from "@/components/settings/CorridorStepper";
+import { useServices } from "@/contexts/ServicesContext";
 import { useUser } from "@/contexts/SessionContext";
 import { useLocalQuery } from "@/hooks/data/useLocalQuery";
 import { useRecorder } from "@/hooks/recording/useRecorder";
@@ -31,6 +32,7 @@ const TITLE = "New walk";
 
 function WalkSetupForm({ records }: { records: WalkSetupRecords }): ReactElement {
   const { track, dogs } = records;
+  const { notifications } = useServices();
   const recorder = useRecorder();
   const now = useNow(MS_PER_MINUTE);
   const context = { ...records, user: useUser(), now };
@@ -46,6 +48,8 @@ function WalkSetupForm({ records }: { records: WalkSetupRecords }): ReactElement
     const firstError = Object.values(errors).at(0);
     if (firstError) throw new UserFacingError(firstError);
     await requireAccess();
+    // For Android's recording notification, and for alerts while the screen is off.
+    await notifications.requestAccess();
     await recorder.start(toWalkSettings(choices, context));
   }
 
