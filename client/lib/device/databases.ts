@@ -3,6 +3,8 @@ import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from "exp
 
 import type { DatabaseService } from "@/lib/services";
 
+import { createFinalizingClient } from "./finalizingClient";
+
 const connections = new Map<string, SQLiteDatabase>();
 
 export const databases: DatabaseService = {
@@ -11,7 +13,7 @@ export const databases: DatabaseService = {
     connections.set(name, connection);
     // expo-sqlite sets neither. WAL makes the write of each fix one append.
     await connection.execAsync("PRAGMA busy_timeout = 5000; PRAGMA journal_mode = WAL;");
-    return drizzle(connection);
+    return drizzle(createFinalizingClient(connection));
   },
 
   async remove(name) {
