@@ -1,5 +1,5 @@
-import type { ReactElement } from "react";
-import { Modal, ScrollView, StyleSheet, View } from "react-native";
+import { type ReactElement, useState } from "react";
+import { Modal, Platform, ScrollView, StyleSheet, View } from "react-native";
 
 import { RADIUS, SPACING } from "@/constants/theme";
 import { useTheme } from "@/contexts/ThemeContext";
@@ -23,13 +23,29 @@ export function Dialog({
   onCancel,
 }: DialogProps): ReactElement {
   const { colors, isDark } = useTheme();
+  const [pendingAnswer, setPendingAnswer] = useState<(() => void) | null>(null);
+
+  // iOS presents a share sheet or a picker on the topmost modal, so the answer that leads to one
+  // waits until this modal has been dismissed. Android has no such limit and no `onDismiss`.
+  function submitAnswer(answer: () => void): void {
+    if (Platform.OS === "ios") setPendingAnswer(() => answer);
+    else answer();
+  }
+
+  function handleDismiss(): void {
+    setPendingAnswer(null);
+    pendingAnswer?.();
+  }
+
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-      onRequestClose={onCancel}
+      visible={pendingAnswer === null}
+      onDismiss={handleDismiss}
+      onRequestClose={() => submitAnswer(onCancel)}
     >
       <ScrollView style={{ backgroundColor: colors.scrim }} contentContainerStyle={styles.scrim}>
         <View style={[styles.card, { backgroundColor: isDark ? colors.surface : colors.page }]}>
@@ -39,9 +55,9 @@ export function Dialog({
           <AppText color="textSecondary">{message}</AppText>
           <View style={styles.actions}>
             {actions.map((action) => (
-              <Button key={action.label} {...action} />
+              <Button key={action.label} {...action} onPress={() => submitAnswer(action.onPress)} />
             ))}
-            <Button label={cancelLabel} variant="ghost" onPress={onCancel} />
+            <Button label={cancelLabel} variant="ghost" onPress={() => submitAnswer(onCancel)} />
           </View>
         </View>
       </ScrollView>

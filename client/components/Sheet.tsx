@@ -59,9 +59,13 @@ function OpenSheet({ onClose, title, children }: Omit<SheetProps, "isOpen">): Re
 
   useEffect(() => {
     isMounted.current = true;
-    modalRef.current?.present();
+    const modal = modalRef.current;
+    modal?.present();
     return () => {
       isMounted.current = false;
+      // The close that follows an unmount is cancelled when the keyboard hides, which would leave
+      // the sheet mounted off screen. `dismiss` forces it to finish.
+      modal?.dismiss();
       Keyboard.dismiss();
     };
   }, []);

@@ -41,6 +41,8 @@ export function useHold(durationMs: number, onComplete: Action): Hold {
       role: "button",
       accessibilityActions: ACCESSIBILITY_ACTIONS,
       onAccessibilityAction: runAction,
+      // iOS reports the double tap here, and lists "activate" only as a custom action.
+      onAccessibilityTap: runAction,
       onPressIn: () => {
         setFraction(0);
         setIsHeld(true);

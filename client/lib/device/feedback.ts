@@ -6,6 +6,8 @@ import { Platform, Vibration } from "react-native";
 import type { FeedbackService } from "@/lib/services";
 
 const VIBRATION_MS = 900;
+/** On Android expo-speech rejects a tag with a region, and uses the phone's language instead. */
+const SPEECH_LANGUAGE = Platform.OS === "android" ? "en" : "en-GB";
 
 const HAPTICS = {
   light: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light),
@@ -24,7 +26,7 @@ export const feedback: FeedbackService = {
       });
     }
     // The announcements are in English, whatever the phone's language.
-    Speech.speak(text, { language: "en-GB" });
+    Speech.speak(text, { language: SPEECH_LANGUAGE });
   },
   playHaptic: (kind) => void HAPTICS[kind](),
   vibrate: () => Vibration.vibrate(VIBRATION_MS),
