@@ -35,6 +35,6 @@ export class FakeSyncServer {
       const message = this.getRefusal(change);
       return { changeId: change.id, status: message ? "refused" : "applied", code: null, message };
     });
-    return this.interceptPush(changes) ?? Response.json({ results });
+    return this.interceptPush(changes) ?? Response.json({ results, cursorAdvance: null });
   };
 }

@@ -176,3 +176,17 @@ test("the metrics of a closed walk survive a later trim on the other phone", asy
   await syncBoth();
   expect(getWalk(second.database, walk.id)).toMatchObject({ trim: null, metrics: walk.metrics });
 });
+
+test("an edit of a walk's notes does not skip the other phone's earlier edit", async () => {
+  const { first, second, dog, track, syncBoth } = await openSyncedPhones();
+  const walk = buildWalk(track, dog);
+  createWalk(first.database, walk);
+  await syncBoth();
+  updateTrack(second.database, track.id, { name: "Birch bog" });
+  await second.sync();
+
+  updateWalk(first.database, walk.id, { notes: "Wet ground" });
+  await first.sync();
+
+  expect(getTrack(first.database, track.id)?.name).toBe("Birch bog");
+});

@@ -1,3 +1,5 @@
+import { eq } from "drizzle-orm";
+
 import type { Database } from "@/lib/services";
 
 import { pullState } from "./syncSchema";
@@ -17,4 +19,12 @@ export function setPullState(database: Database, state: PullState): void {
     .values({ ...state, id: ROW_ID })
     .onConflictDoUpdate({ target: pullState.id, set: state })
     .run();
+}
+
+/** Skips this phone's own changes. It does nothing if others before them have yet to be pulled. */
+export function advancePullCursor(
+  database: Database,
+  { since, cursor }: { since: string; cursor: string },
+): void {
+  database.update(pullState).set({ cursor }).where(eq(pullState.cursor, since)).run();
 }

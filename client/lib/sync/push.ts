@@ -8,6 +8,7 @@ import {
   listChanges,
   removeChanges,
 } from "@/lib/storage/outbox";
+import { advancePullCursor } from "@/lib/storage/pullState";
 
 import { selectBatch } from "./batch";
 import type { SyncContext } from "./context";
@@ -33,11 +34,15 @@ async function sendChanges(context: SyncContext, changeIds: string[]): Promise<R
     return [];
   }
   const body = { changes: changes.filter((change) => change.kind !== "dog.photo") };
-  const { results } = await readData(api.POST("/sync", { body, signal }));
+  const { results, cursorAdvance } = await readData(api.POST("/sync", { body, signal }));
   const appliedIds = results
     .filter((result) => result.status === "applied")
     .map((result) => result.changeId);
-  runInTransaction(database, () => removeChanges(database, appliedIds), "remote");
+  const acknowledgeChanges = (): void => {
+    removeChanges(database, appliedIds);
+    if (cursorAdvance) advancePullCursor(database, cursorAdvance);
+  };
+  runInTransaction(database, acknowledgeChanges, "remote");
   return results.filter((result) => result.status === "refused");
 }
 

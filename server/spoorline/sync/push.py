@@ -9,7 +9,7 @@ from spoorline.errors import ApiError, ErrorBody, NotFoundError
 from spoorline.sync import schemas
 from spoorline.sync.entities import Record, SyncedModel
 from spoorline.sync.models import AppliedChange
-from spoorline.sync.schemas import Change, ChangeResult
+from spoorline.sync.schemas import Change, ChangeResult, CursorAdvance, PushResponse
 from spoorline.sync.writer import SyncWriter
 from spoorline.tracks import service as tracks
 from spoorline.tracks.models import Track
@@ -18,8 +18,10 @@ from spoorline.users.models import User
 from spoorline.walks import service as walks
 from spoorline.walks.models import Walk
 
+VERBATIM_WALK_FIELDS = {"notes", "shared", "events", "marker_overrides", "outcome"}
 
-async def apply_changes(writer: SyncWriter, *, changes: list[Change]) -> list[ChangeResult]:
+
+async def apply_changes(writer: SyncWriter, *, changes: list[Change]) -> PushResponse:
     """Each change runs in a savepoint, so a refusal undoes that change only."""
     applied_ids = set(
         await writer.session.scalars(
@@ -29,6 +31,8 @@ async def apply_changes(writer: SyncWriter, *, changes: list[Change]) -> list[Ch
             )
         )
     )
+    since = writer.last_revision
+    is_verbatim = not applied_ids and all(map(_is_stored_verbatim, changes))
     results = []
     for change in changes:
         try:
@@ -44,7 +48,17 @@ async def apply_changes(writer: SyncWriter, *, changes: list[Change]) -> list[Ch
             results.append(_build_result(change, error.body))
         else:
             results.append(_build_result(change, None))
-    return results
+    # Without the advance, the device's next pull would download its own walk again, path included.
+    advance = CursorAdvance(since=str(since), cursor=str(writer.last_revision))
+    return PushResponse(results=results, cursor_advance=advance if is_verbatim else None)
+
+
+def _is_stored_verbatim(change: Change) -> bool:
+    """Whether applying `change` has the same effect here as it had on the device."""
+    if not isinstance(change, schemas.WalkUpdate):
+        return False
+    fields = change.fields
+    return fields.outcome is not None and fields.get_given_fields().keys() <= VERBATIM_WALK_FIELDS
 
 
 def _build_result(change: Change, refusal: ErrorBody | None) -> ChangeResult:

@@ -26,4 +26,4 @@ async def pull_changes(
 @router.post("")
 async def push_changes(body: PushRequest, writer: CallerWriter) -> PushResponse:
     """Applies changes in order and answers for each. A replayed change alters no data."""
-    return PushResponse(results=await push.apply_changes(writer, changes=body.changes))
+    return await push.apply_changes(writer, changes=body.changes)

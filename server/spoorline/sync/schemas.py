@@ -101,8 +101,16 @@ class ChangeResult(Schema):
     message: str | None
 
 
+class CursorAdvance(Schema):
+    """A device whose pull cursor is `since` already has everything up to `cursor`."""
+
+    since: str
+    cursor: str
+
+
 class PushResponse(Schema):
     results: list[ChangeResult]
+    cursor_advance: CursorAdvance | None
 
 
 class Tombstone(Schema):
