@@ -51,6 +51,8 @@ export function useLocalPages<Item>(
     initialPageParam: null as PageCursor | null,
     getNextPageParam: (page) => page.nextCursor,
     select: flattenPages<Item>,
+    // The spread below reads every property, so the list would render twice for each refresh.
+    notifyOnChangeProps: ["data", "error", "status", "hasNextPage"],
   });
   const loadMore = (): void => {
     if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });

@@ -1,7 +1,7 @@
 import { useStore } from "zustand";
 
 import { useSession } from "@/contexts/SessionContext";
-import { listChangeHeaders } from "@/lib/storage/outbox";
+import { listChangeIds } from "@/lib/storage/outbox";
 import { getPullState } from "@/lib/storage/pullState";
 import { type BackupState, getBackupState, type SyncStatus } from "@/lib/sync/status";
 
@@ -28,9 +28,7 @@ export function useIsFirstSyncPending(): boolean {
 export function useBackupState(recordId?: string): BackupState | null {
   const status = useStore(useSession().syncStatus);
   const { data: changeIds } = useLocalQuery(["unsentChangeIds", recordId], (database) =>
-    listChangeHeaders(database)
-      .filter((header) => !recordId || header.recordId === recordId)
-      .map((header) => header.id),
+    listChangeIds(database, recordId),
   );
   return changeIds ? getBackupState(changeIds, status) : null;
 }

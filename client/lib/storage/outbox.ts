@@ -40,6 +40,16 @@ export function listChangeHeaders(database: Database): ChangeHeader[] {
   return database.select(headerColumns).from(outbox).orderBy(asc(outbox.seq)).all();
 }
 
+/** The ids of the unsent changes of the record `recordId`, or of every record without one. */
+export function listChangeIds(database: Database, recordId?: string): string[] {
+  return database
+    .select({ id: outbox.id })
+    .from(outbox)
+    .where(recordId ? eq(outbox.recordId, recordId) : undefined)
+    .all()
+    .map(({ id }) => id);
+}
+
 function listChangesBy(database: Database, key: "id" | "recordId", values: string[]): Change[] {
   const { id, kind, recordId, fields } = outbox;
   return database

@@ -8,6 +8,7 @@ import type { Database } from "@/lib/services";
 import type { EncodedTrack, EncodedWalk } from "./changes";
 import { adjustDogTotals } from "./dogTotals";
 import { dogs, trackPaths, tracks, users, walkPaths, walks } from "./schema";
+import { selectPathJson } from "./storedPaths";
 
 export function putUserRow(database: Database, user: User): void {
   database.insert(users).values(user).onConflictDoUpdate({ target: users.id, set: user }).run();
@@ -21,14 +22,23 @@ export function removeDogRow(database: Database, dogId: string): void {
   database.delete(dogs).where(eq(dogs.id, dogId)).run();
 }
 
-export function getEncodedTrack(database: Database, trackId: string): EncodedTrack | null {
+/** A track with its path as JSON text. */
+type TrackRow = Omit<EncodedTrack, "path"> & { path: string };
+
+export function getTrackRow(database: Database, trackId: string): TrackRow | null {
+  const path = selectPathJson(trackPaths.path);
   const row = database
-    .select({ ...getTableColumns(tracks), path: trackPaths.path, markers: trackPaths.markers })
+    .select({ ...getTableColumns(tracks), path, markers: trackPaths.markers })
     .from(tracks)
     .innerJoin(trackPaths, eq(trackPaths.trackId, tracks.id))
     .where(eq(tracks.id, trackId))
     .get();
   return row ?? null;
+}
+
+export function getEncodedTrack(database: Database, trackId: string): EncodedTrack | null {
+  const row = getTrackRow(database, trackId);
+  return row && { ...row, path: JSON.parse(row.path) };
 }
 
 export function putTrackRow(database: Database, { path, markers, ...summary }: EncodedTrack): void {

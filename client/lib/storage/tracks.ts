@@ -10,8 +10,9 @@ import { type AccountDatabase, runInTransaction } from "./database";
 import { requireRecord, WriteRefusedError } from "./errors";
 import { commitEdit, removeRecordChanges } from "./outbox";
 import { isUsedByRecording } from "./references";
-import { getEncodedTrack } from "./rows";
+import { getTrackRow } from "./rows";
 import { tracks, walks } from "./schema";
+import { decodeStoredPath } from "./storedPaths";
 
 export function decodeTrack(track: EncodedTrack): Track {
   return { ...track, path: decodePath(track.path) };
@@ -22,8 +23,8 @@ export function getTrackSummary(database: Database, trackId: string): TrackSumma
 }
 
 export function getTrack(database: Database, trackId: string): Track | null {
-  const track = getEncodedTrack(database, trackId);
-  return track && decodeTrack(track);
+  const row = getTrackRow(database, trackId);
+  return row && { ...row, path: decodeStoredPath(row.path) };
 }
 
 /** The track `originId` itself, and every copy of it. */

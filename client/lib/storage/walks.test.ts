@@ -82,3 +82,9 @@ describe("a closed walk", () => {
     expect(() => discardWalk(database, walk.id)).toThrow("closed");
   });
 });
+
+test("an edit of the notes leaves the path the same array", () => {
+  const pathBeforeEdit = getWalk(database, walk.id)?.path;
+  updateWalk(database, walk.id, { notes: "Windy" });
+  expect(getWalk(database, walk.id)?.path).toBe(pathBeforeEdit);
+});

@@ -11,6 +11,7 @@ import { requireRecord, WriteRefusedError } from "./errors";
 import { commitEdit, removeRecordChanges } from "./outbox";
 import { getWalkRow } from "./rows";
 import { walkPaths, walks } from "./schema";
+import { decodeStoredPath, selectPathJson } from "./storedPaths";
 
 /** `dogId`, `lineLengthM`, `trim`, `outline` and `metrics` can change in review only. */
 export type WalkUpdate = Omit<EncodedWalkUpdate, "state" | "recording"> &
@@ -22,12 +23,12 @@ export function decodeWalk({ recording, ...fields }: EncodedWalk): Walk {
 
 export function getWalk(database: Database, walkId: string): Walk | null {
   const row = database
-    .select({ ...getTableColumns(walks), path: walkPaths.path })
+    .select({ ...getTableColumns(walks), path: selectPathJson(walkPaths.path) })
     .from(walks)
     .innerJoin(walkPaths, eq(walkPaths.walkId, walks.id))
     .where(eq(walks.id, walkId))
     .get();
-  return row ? { ...row, path: decodePath(row.path) } : null;
+  return row ? { ...row, path: decodeStoredPath(row.path) } : null;
 }
 
 function encodeRecording({ path, trim, outline, metrics }: Walk): WalkRecording {

@@ -5,7 +5,7 @@ import type { Services } from "@/lib/services";
 import type { Unsubscribe } from "@/lib/services/location";
 import type { EncodedTrack } from "@/lib/storage/changes";
 import { type AccountDatabase, runInTransaction } from "@/lib/storage/database";
-import { listChangeHeaders } from "@/lib/storage/outbox";
+import { listChangeIds } from "@/lib/storage/outbox";
 import { storePulledRecords } from "@/lib/storage/pulledRecords";
 
 import { createEventSocket, type ServerEvent } from "./eventSocket";
@@ -72,8 +72,7 @@ export function createSyncEngine({ services, token, ...options }: SyncEngineOpti
   }
 
   async function syncRecord(recordId: string): Promise<void> {
-    const isUnsent = (): boolean =>
-      listChangeHeaders(database).some((header) => header.recordId === recordId);
+    const isUnsent = (): boolean => listChangeIds(database, recordId).length > 0;
     if (!isUnsent()) return;
     const { error } = await scheduler.requestRun({ ...IGNORE_BACKOFF, includesFailed: true });
     if (!isUnsent()) return;

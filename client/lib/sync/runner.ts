@@ -2,7 +2,7 @@ import { ApiError } from "@/lib/api/errors";
 import type { EpochMs } from "@/lib/domain/geometry";
 import { getUserMessage } from "@/lib/errors";
 import type { KeyValueStorage } from "@/lib/services";
-import { listChangeHeaders } from "@/lib/storage/outbox";
+import { listChangeIds } from "@/lib/storage/outbox";
 
 import type { SyncContext } from "./context";
 import { pullChanges } from "./pull";
@@ -37,7 +37,7 @@ async function pushAndSaveQueue(
   try {
     return await pushChanges(context, queue, dueBy);
   } finally {
-    const unsentIds = new Set(listChangeHeaders(context.database).map((header) => header.id));
+    const unsentIds = new Set(listChangeIds(context.database));
     for (const id of queue.keys()) if (!unsentIds.has(id)) queue.delete(id);
     context.onStatusChange({ failures: getFailures(queue) });
     await saveQueue(context.keyValue, context.userId, queue);
