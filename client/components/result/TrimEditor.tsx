@@ -1,10 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
-import { type ReactElement, useDeferredValue, useState } from "react";
+import { type ReactElement, useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
 import { RADIUS, SPACING } from "@/constants/theme";
 import { useLocalMutation } from "@/hooks/data/useLocalMutation";
 import { useWalkAnalysis } from "@/hooks/result/useWalkAnalysis";
+import { useDebouncedValue } from "@/hooks/useDebouncedValue";
 import type { TimeRange } from "@/lib/domain/geometry";
 import type { Track, Walk } from "@/lib/domain/records";
 import { formatNumber } from "@/lib/format/units";
@@ -28,14 +29,17 @@ interface TrimEditorProps {
   range: TimeRange;
 }
 
+/** An analysis blocks the thread that moves the handles, so it waits until they are at rest. */
+const ANALYSIS_DELAY_MS = 200;
+
 export function TrimEditor({ track, walk, range }: TrimEditorProps): ReactElement {
   const navigation = useNavigation();
   const { suggestedTrim } = useWalkAnalysis(track, { ...walk, trim: null });
   const [trim, setTrim] = useState(walk.trim ?? suggestedTrim ?? range);
   const isWhole = isSameRange(trim, range);
   const isSuggested = suggestedTrim !== null && isSameRange(trim, suggestedTrim);
-  // The handles follow the finger while a long walk is still being analysed.
-  const analysis = useWalkAnalysis(track, { ...walk, trim: useDeferredValue(trim) });
+  const analyzedTrim = useDebouncedValue(trim, ANALYSIS_DELAY_MS);
+  const analysis = useWalkAnalysis(track, { ...walk, trim: analyzedTrim });
   const isScored = hasUsableFixes(analysis);
   const {
     mutate: saveTrim,
