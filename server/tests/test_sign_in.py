@@ -4,6 +4,7 @@ import threading
 import pytest
 
 from spoorline.auth import hashing
+from spoorline.auth.mailer import MailError, MailRefusedError
 from spoorline.jobs import remove_expired_rows
 from spoorline.models import SignInCode
 from tests.support.tables import count_rows, dump_tables
@@ -178,10 +179,27 @@ async def test_replies_do_not_reveal_an_account(alice, request_code, verify_code
 
 
 async def test_failed_mail_can_be_retried_at_once(request_code, context):
-    context.mailer.is_failing = True
+    context.mailer.error = MailError("TimeoutError")
     assert (await request_code()).json()["code"] == "mail_failed"
-    context.mailer.is_failing = False
+    context.mailer.error = None
     assert (await request_code()).status_code == 204
+
+
+async def test_refused_mails_do_not_count_towards_the_hourly_limit(request_code, context):
+    context.mailer.error = MailRefusedError("SMTPConnectError")
+    for _ in range(10):
+        await request_code()
+    context.mailer.error = None
+    assert (await request_code()).status_code == 204
+
+
+@pytest.mark.parametrize(("error_class", "code_count"), [(MailError, 1), (MailRefusedError, 0)])
+async def test_code_stays_valid_only_if_its_mail_can_still_arrive(
+    request_code, context, error_class, code_count
+):
+    context.mailer.error = error_class()
+    await request_code()
+    assert await count_rows(context, SignInCode) == code_count
 
 
 async def test_expiry_job_removes_only_expired_codes(receive_code, context, advance_clock):

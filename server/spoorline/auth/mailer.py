@@ -14,6 +14,10 @@ class MailError(Exception):
     """The mail server did not confirm the message."""
 
 
+class MailRefusedError(MailError):
+    """The mail server was unreachable or refused the message, so it cannot arrive."""
+
+
 class Mailer(Protocol):
     async def send_mail(self, *, recipient: str, subject: str, body: str) -> None: ...
 
@@ -46,6 +50,8 @@ class SmtpMailer:
                     use_tls=settings.smtp_security == "tls",
                     start_tls=settings.smtp_security == "starttls",
                 )
-        except (aiosmtplib.SMTPException, OSError) as error:
-            # Only the class name: an SMTP reply can quote the recipient's address.
+        # Only the class name is kept: an SMTP reply can quote the recipient's address.
+        except (TimeoutError, aiosmtplib.SMTPServerDisconnected) as error:
             raise MailError(type(error).__name__) from error
+        except (aiosmtplib.SMTPException, OSError) as error:
+            raise MailRefusedError(type(error).__name__) from error

@@ -6,7 +6,7 @@ from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from spoorline.auth.hashing import hash_code, matches_hash
-from spoorline.auth.mailer import MailError
+from spoorline.auth.mailer import MailError, MailRefusedError
 from spoorline.auth.models import SignInCode
 from spoorline.auth.rate_limits import (
     GUESS_LIMIT,
@@ -19,7 +19,12 @@ from spoorline.auth.sessions import issue_token
 from spoorline.clock import MS_PER_MINUTE, get_now_ms
 from spoorline.context import Context
 from spoorline.errors import ApiError, UnavailableError
-from spoorline.rate_limits.service import check_not_exhausted, count_attempt, reset_counter
+from spoorline.rate_limits.service import (
+    check_not_exhausted,
+    count_attempt,
+    refund_attempt,
+    reset_counter,
+)
 from spoorline.users.schemas import UserRecord
 from spoorline.users.service import get_or_create_user
 
@@ -39,12 +44,14 @@ async def send_code(
     await count_attempt(session, build_client_limit(context.settings), subject=client_address)
     await check_not_exhausted(session, GUESS_LIMIT, subject=email)
     await count_attempt(session, RESEND_LIMIT, subject=email)
-    await count_attempt(session, build_address_limit(context.settings), subject=email)
+    address_limit = build_address_limit(context.settings)
+    await count_attempt(session, address_limit, subject=email)
 
     code = f"{secrets.randbelow(1_000_000):06d}"
     code_hash = await hash_code(code)
     expires_at = get_now_ms() + CODE_LIFETIME_MS
-    session.add(SignInCode(id=uuid4(), email=email, code_hash=code_hash, expires_at=expires_at))
+    code_id = uuid4()
+    session.add(SignInCode(id=code_id, email=email, code_hash=code_hash, expires_at=expires_at))
     await session.commit()
 
     try:
@@ -54,8 +61,11 @@ async def send_code(
             body=MAIL_BODY.format(code=code),
         )
     except MailError as error:
-        # The code stays valid, because a message that timed out can still arrive.
         logger.warning("SMTP delivery failed: %s", error)
+        # After a timeout the message can still arrive, so its code stays valid and counted.
+        if isinstance(error, MailRefusedError):
+            await session.execute(delete(SignInCode).where(SignInCode.id == code_id))
+            await refund_attempt(session, address_limit, subject=email)
         await reset_counter(session, RESEND_LIMIT, subject=email)
         await session.commit()
         raise UnavailableError(

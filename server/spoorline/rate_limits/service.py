@@ -75,7 +75,7 @@ async def check_not_exhausted(session: AsyncSession, limit: RateLimit, *, subjec
 
 
 async def refund_attempt(session: AsyncSession, limit: RateLimit, *, subject: str) -> None:
-    """Takes back a counted attempt that succeeded, for a limit on failures."""
+    """Takes back an attempt that turned out not to count, such as a successful look-up."""
     await session.execute(
         update(RateCounter)
         .where(_match_counter(limit, subject))

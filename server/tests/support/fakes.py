@@ -7,11 +7,11 @@ from .smtp_sink import extract_code
 class FakeMailer:
     def __init__(self) -> None:
         self.codes: list[str] = []
-        self.is_failing = False
+        self.error: MailError | None = None
 
     async def send_mail(self, *, recipient: str, subject: str, body: str) -> None:
-        if self.is_failing:
-            raise MailError("SMTPConnectError")
+        if self.error:
+            raise self.error
         self.codes.append(extract_code(body))
 
 
