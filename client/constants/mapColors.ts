@@ -30,8 +30,8 @@ export const PIN_COLORS = {
   start: "#1B3A27",
   worked: "#17803F",
   passed: "#5B6460",
-  indicated: "#0B6E75",
-  put_back: "#6B3FA0",
+  indicated: "#17693B",
+  put_back: "#8A5A14",
   cursor: "#B85400",
   device: "#17803F",
 } as const;

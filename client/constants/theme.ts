@@ -41,7 +41,7 @@ const DARK_COLORS: ThemeColors = {
   textSecondary: "#9BA1A6",
   action: BRAND.gold,
   onAction: BRAND.deepGreen,
-  actionSoft: "#2E3419",
+  actionSoft: "#21402D",
   success: "#6FD69A",
   successSoft: "#16402A",
   warning: "#F0C964",

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 
 import { getMapColors } from "@/constants/mapColors";
-import { SPACING } from "@/constants/theme";
+import { RADIUS, SPACING } from "@/constants/theme";
 import { useTheme } from "@/contexts/ThemeContext";
 import type { Units } from "@/lib/domain/records";
 import { formatShortDistance } from "@/lib/format/units";
@@ -18,17 +18,23 @@ interface MapScaleProps {
   bottom: number;
 }
 
+/** Keeps the scale legible where a line or a pin passes beneath it. */
+const BACKING_ALPHA = "D9";
+
 /** The north arrow, and a scale bar as long as a grid square. */
 export const MapScale = memo(function MapScale({
   pointsPerM,
   units,
   bottom,
 }: MapScaleProps): ReactElement {
-  const { ink, casing } = getMapColors(useTheme().isDark);
+  const { ink, casing, groundCentre } = getMapColors(useTheme().isDark);
   const stepM = getGridStepM(pointsPerM, units);
   const textStyle = { color: ink };
   return (
-    <View aria-hidden style={[styles.scale, { bottom }]}>
+    <View
+      aria-hidden
+      style={[styles.scale, { bottom, backgroundColor: `${groundCentre}${BACKING_ALPHA}` }]}
+    >
       <Svg width={12} height={15}>
         <Path d="M6 1L11 14L6 11L1 14Z" fill={casing} stroke={ink} strokeLinejoin="round" />
         <Path d="M6 1V11L1 14Z" fill={ink} />
@@ -54,7 +60,10 @@ export const MapScale = memo(function MapScale({
 const styles = StyleSheet.create({
   scale: {
     position: "absolute",
-    left: SPACING.lg,
+    left: SPACING.sm,
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: 2,
+    borderRadius: RADIUS.sm,
     flexDirection: "row",
     alignItems: "center",
     gap: SPACING.xs,

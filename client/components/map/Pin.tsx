@@ -28,7 +28,7 @@ export const EVENT_ICONS: Record<WalkEventKind, IconName> = {
 export const Pin = memo(function Pin({ pin, isCollapsed = false }: PinProps): ReactElement {
   return (
     <View style={styles.box}>
-      {pin.type === "start" && <PinDisc color={PIN_COLORS.start} size={22} icon="triangle" />}
+      {pin.type === "start" && <PinDisc color={PIN_COLORS.start} size={22} icon="play" />}
       {pin.type === "start" && pin.hasLabel && (
         <PinLabel color={PIN_COLORS.start} text="Start" clearance={15} />
       )}

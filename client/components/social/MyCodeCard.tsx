@@ -20,7 +20,7 @@ export function MyCodeCard(): ReactElement {
 
   return (
     <>
-      <BrandCard picture={<QrTile link={link} size={120} />}>
+      <BrandCard picture={<QrTile link={link} size={104} />}>
         <AppText variant="label" color="action">
           My code
         </AppText>
