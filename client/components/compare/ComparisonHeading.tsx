@@ -26,7 +26,7 @@ export function ComparisonHeading({ pair, hasLineColors }: ComparisonHeadingProp
           {hasLineColors && (
             <View style={[styles.line, { backgroundColor: colors[WALK_COLORS[index]] }]} />
           )}
-          <AppText variant="bodyStrong" numberOfLines={2}>
+          <AppText variant="bodyStrong" numberOfLines={1}>
             {dogName}
           </AppText>
           <AppText variant="captionStrong">{formatDate(walk.start)}</AppText>

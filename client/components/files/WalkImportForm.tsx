@@ -2,12 +2,11 @@ import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 
 import { Button } from "@/components/Button";
-import { Field } from "@/components/Field";
 import { Notice } from "@/components/Notice";
+import { CorridorField } from "@/components/recording/CorridorField";
 import { DogChoice } from "@/components/recording/DogChoice";
 import { RelaidField } from "@/components/recording/RelaidField";
 import { Screen } from "@/components/Screen";
-import { CorridorStepper } from "@/components/settings/CorridorStepper";
 import { useServices } from "@/contexts/ServicesContext";
 import { useUser } from "@/contexts/SessionContext";
 import { useLocalMutation } from "@/hooks/data/useLocalMutation";
@@ -101,13 +100,10 @@ export function WalkImportForm({
         lineLengthM={choices.lineLengthM ?? 0}
         onChange={(lineLengthM) => change({ lineLengthM })}
       />
-      <Field label="Corridor" hint="Within this distance, the dog counts as holding the trail.">
-        <CorridorStepper
-          label="Corridor"
-          valueM={choices.corridorM}
-          onChange={(corridorM) => change({ corridorM })}
-        />
-      </Field>
+      <CorridorField
+        corridorM={choices.corridorM}
+        onChange={(corridorM) => change({ corridorM })}
+      />
       {shouldAskIfRelaid(track, draft.start) && (
         <RelaidField
           laidStart={track.laidStart}

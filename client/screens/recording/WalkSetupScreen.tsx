@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from "react";
 
-import { Field } from "@/components/Field";
 import { RecordLoader } from "@/components/RecordLoader";
+import { CorridorField } from "@/components/recording/CorridorField";
 import { DogChoice } from "@/components/recording/DogChoice";
 import { IdleGate } from "@/components/recording/IdleGate";
 import { LineLengthField } from "@/components/recording/LineLengthField";
@@ -9,7 +9,6 @@ import { RelaidField } from "@/components/recording/RelaidField";
 import { SetupScreen } from "@/components/recording/SetupScreen";
 import { WalkOptions } from "@/components/recording/WalkOptions";
 import { WalkTrackCard } from "@/components/recording/WalkTrackCard";
-import { CorridorStepper } from "@/components/settings/CorridorStepper";
 import { useServices } from "@/contexts/ServicesContext";
 import { useUser } from "@/contexts/SessionContext";
 import { useLocalQuery } from "@/hooks/data/useLocalQuery";
@@ -80,13 +79,10 @@ function WalkSetupForm({ records }: { records: WalkSetupRecords }): ReactElement
         />
       )}
       {isOld && relaidField}
-      <Field label="Corridor" hint="Within this distance, the dog counts as holding the trail.">
-        <CorridorStepper
-          label="Corridor"
-          valueM={choices.corridorM}
-          onChange={(corridorM) => change({ corridorM })}
-        />
-      </Field>
+      <CorridorField
+        corridorM={choices.corridorM}
+        onChange={(corridorM) => change({ corridorM })}
+      />
       <WalkOptions track={track} choices={choices} onChange={change} />
       {!isOld && relaidField}
     </SetupScreen>

@@ -3,6 +3,7 @@ import { parse } from "papaparse";
 
 import { openDatabase } from "@/lib/storage/database";
 import { createDog } from "@/lib/storage/dogs";
+import { setDogPhotoUrl } from "@/lib/storage/photos";
 import { users } from "@/lib/storage/schema";
 import { createTrack, deleteTrack } from "@/lib/storage/tracks";
 import { createWalk } from "@/lib/storage/walks";
@@ -133,6 +134,11 @@ describe("the archive", () => {
   test("holds a dog's photo", async () => {
     const archive = await write({}, async () => "/9j/");
     expect(findEntries(archive, /\.jpg$/).map((bytes) => [...bytes])).toEqual([[0xff, 0xd8, 0xff]]);
+  });
+
+  test("counts a photo that could not be fetched", async () => {
+    setDogPhotoUrl(database, dog.id, "/photos/1");
+    expect((await write()).missingPhotoCount).toBe(1);
   });
 
   test("reports progress for each record", async () => {
