@@ -36,6 +36,7 @@ import { WalkResultScreen } from "@/screens/walks/WalkResultScreen";
 import { WalkTrimScreen } from "@/screens/walks/WalkTrimScreen";
 
 import { HomeTabs } from "./HomeTabs";
+import { TransitionOverlay } from "./TransitionOverlay";
 import type { AppStackParams } from "./types";
 
 const Stack = createNativeStackNavigator<AppStackParams>();
@@ -58,6 +59,11 @@ export function AppNavigator(): ReactElement {
     <NavigationContainer theme={theme}>
       <BottomSheetModalProvider>
         <Stack.Navigator
+          layout={({ state, children }) => (
+            <TransitionOverlay routeKey={state.routes[state.index].key}>
+              {children}
+            </TransitionOverlay>
+          )}
           screenOptions={{ headerShown: false, animation: isMotionReduced ? "fade" : "default" }}
         >
           <Stack.Screen name="Home" component={HomeTabs} />
