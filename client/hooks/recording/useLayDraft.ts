@@ -3,8 +3,15 @@ import { useMemo, useState } from "react";
 import { useServices } from "@/contexts/ServicesContext";
 import type { TimeRange } from "@/lib/domain/geometry";
 import { hasMarkerAtEnd } from "@/lib/recording/autoEnd";
-import { addEndMarker, buildLayDraft, type LayDraft, trimLayDraft } from "@/lib/recording/layDraft";
+import {
+  addEndMarker,
+  buildLayDraft,
+  type LayDraft,
+  restoreDraftEdits,
+  trimLayDraft,
+} from "@/lib/recording/layDraft";
 import type { RecordingSession } from "@/lib/recording/session";
+import type { DraftEdits, LaySettings } from "@/lib/recording/types";
 
 export interface LayDraftEditor {
   /** As recorded. */
@@ -19,12 +26,18 @@ export interface LayDraftEditor {
   setHasEndMarker: (hasEndMarker: boolean) => void;
 }
 
-export function useLayDraft(session: RecordingSession): LayDraftEditor {
+/** Edits are stored with the recording, so they survive leaving the summary or a kill. */
+export function useLayDraft(session: RecordingSession, settings: LaySettings): LayDraftEditor {
   const { createId } = useServices();
   const [wholeDraft] = useState(() => buildLayDraft(session.getData()));
   const [endMarkerId] = useState(createId);
-  const [trim, setTrim] = useState<TimeRange | null>(null);
-  const [hasEndMarker, setHasEndMarker] = useState(false);
+  const edits = useMemo(
+    () => restoreDraftEdits(wholeDraft, settings.draftEdits),
+    [wholeDraft, settings.draftEdits],
+  );
+  const { trim, hasEndMarker } = edits;
+  const storeEdits = (changes: Partial<DraftEdits>): void =>
+    session.updateLaySettings({ draftEdits: { ...edits, ...changes } });
 
   const drafts = useMemo(() => {
     const trimmed = trimLayDraft(wholeDraft, trim);
@@ -33,5 +46,12 @@ export function useLayDraft(session: RecordingSession): LayDraftEditor {
     return { draft, canAddEndMarker };
   }, [wholeDraft, trim, hasEndMarker, endMarkerId]);
 
-  return { ...drafts, wholeDraft, trim, setTrim, hasEndMarker, setHasEndMarker };
+  return {
+    ...drafts,
+    wholeDraft,
+    trim,
+    setTrim: (newTrim) => storeEdits({ trim: newTrim }),
+    hasEndMarker,
+    setHasEndMarker: (isAdded) => storeEdits({ hasEndMarker: isAdded }),
+  };
 }

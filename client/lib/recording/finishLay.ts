@@ -25,7 +25,7 @@ export function finishLay(
 ): void {
   const problem = getDraftProblem(draft);
   if (problem) throw new Error(`The draft of track ${id} cannot be saved: ${problem}`);
-  const { kind, targets, dogId, ...trackFields } = settings;
+  const { kind, targets, draftEdits, dogId, ...trackFields } = settings;
   const track: Track = {
     ...trackFields,
     ...draft,

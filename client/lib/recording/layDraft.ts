@@ -7,7 +7,7 @@ import type { EpochMs, Point, TimeRange } from "@/lib/domain/geometry";
 import { MAX_MARKERS, MIN_TRACK_LENGTH_M } from "@/lib/domain/limits";
 import type { Marker } from "@/lib/domain/records";
 
-import type { RecordingData } from "./types";
+import type { DraftEdits, RecordingData } from "./types";
 
 /** A laid trail before it is saved. */
 export interface LayDraft {
@@ -43,6 +43,14 @@ export function buildLayDraft({ recording, fixes, markers }: RecordingData): Lay
     markers: path.length > 0 ? markers.map((marker) => alignMarker(marker, path)) : [],
     lengthM: getPathLengthM(path),
   };
+}
+
+/** The edits that apply to `draft`. A cut of the end lapses once laying has continued past it. */
+export function restoreDraftEdits(draft: LayDraft, stored: DraftEdits | undefined): DraftEdits {
+  const pathEnd = draft.path.at(-1)?.t ?? draft.laidStart;
+  if (!stored) return { trim: null, hasEndMarker: false, pathEnd };
+  if (stored.pathEnd === pathEnd) return stored;
+  return { ...stored, pathEnd, trim: stored.trim && { start: stored.trim.start, end: pathEnd } };
 }
 
 /** Keeps the points and markers within `trim`; null keeps all. */

@@ -12,7 +12,13 @@ import {
   type RecorderFixture,
 } from "../../../dev/recording/recorderFixture";
 import { hasMarkerAtEnd } from "./autoEnd";
-import { addEndMarker, buildLayDraft, getDraftProblem, trimLayDraft } from "./layDraft";
+import {
+  addEndMarker,
+  buildLayDraft,
+  getDraftProblem,
+  restoreDraftEdits,
+  trimLayDraft,
+} from "./layDraft";
 
 async function startLay() {
   const lay = await createRecorderFixture();
@@ -52,6 +58,16 @@ describe("markers", () => {
     const lay = await startLay();
 
     expect(() => getSession(lay).placeMarker("blood")).toThrow("no position yet");
+  });
+
+  it("are placed once by a double tap", async () => {
+    const lay = await layMarkedTrail();
+
+    getSession(lay).placeMarker("blood");
+    lay.device.advanceClock(200);
+    getSession(lay).placeMarker("blood");
+
+    expect(getLive(lay).markers.map(({ kind }) => kind)).toEqual(["blood", "wound", "blood"]);
   });
 
   it("survive a kill, with their notes", async () => {
@@ -155,6 +171,18 @@ describe("the draft", () => {
     const trimmed = trimLayDraft(draft, trim);
 
     expect(trimmed).toMatchObject({ laidStart: trim.start, markers: [{ seq: 1, kind: "wound" }] });
+  });
+
+  it("keeps only the cut of its start after laying continues", async () => {
+    const lay = await layMarkedTrail();
+    const { path } = getDraft(lay);
+    const trim = { start: path[5].t, end: path[20].t };
+    await layLeg(lay, [0, 100], [0, 140]);
+    const draft = getDraft(lay);
+
+    const edits = restoreDraftEdits(draft, { trim, hasEndMarker: false, pathEnd: path.at(-1)!.t });
+
+    expect(edits.trim).toEqual({ start: trim.start, end: draft.path.at(-1)!.t });
   });
 
   it("takes an end marker when the last one is 30 m from the end", async () => {

@@ -1,6 +1,7 @@
-import type { Fix } from "@/lib/domain/geometry";
+import type { EpochMs, Fix } from "@/lib/domain/geometry";
 import { MAX_MARKERS, MAX_WALK_EVENTS } from "@/lib/domain/limits";
 import type { Marker, MarkerKind, WalkEvent, WalkEventKind } from "@/lib/domain/records";
+import { MS_PER_MINUTE } from "@/lib/domain/time";
 import { UserFacingError } from "@/lib/errors";
 import type { Services } from "@/lib/services";
 import type { AccountDatabase } from "@/lib/storage/database";
@@ -14,6 +15,8 @@ import type { LiveRecording } from "./state";
 import type { LaySettings, Recording, RecordingData } from "./types";
 import { WriteQueue } from "./writeQueue";
 
+const MAX_TIME_LEAD_MS = MS_PER_MINUTE;
+
 interface SessionOptions {
   database: AccountDatabase;
   clock: Services["clock"];
@@ -21,6 +24,9 @@ interface SessionOptions {
   /** Called for the first failure only, until every write has succeeded again. */
   onWriteFailure: (error: unknown) => void;
 }
+
+/** A second tap on the same button within this interval is a slip of a gloved finger. */
+const DOUBLE_TAP_INTERVAL_MS = 1000;
 
 function loadAutoEndTarget(
   database: AccountDatabase,
@@ -40,6 +46,7 @@ export class RecordingSession {
   readonly fixLog: FixLog;
   private markers: readonly Marker[];
   private events: readonly WalkEvent[];
+  private lastDeliveredTime: EpochMs = 0;
   private readonly writes: WriteQueue;
   private readonly insertFixes: (fixes: readonly Fix[]) => void;
 
@@ -64,7 +71,7 @@ export class RecordingSession {
   }
 
   addFixes(fixes: readonly Fix[]): void {
-    const newFixes = this.fixLog.add(fixes);
+    const newFixes = this.fixLog.add(this.dropFutureFixes(fixes));
     if (newFixes.length > 0) this.commit(() => this.insertFixes(newFixes));
   }
 
@@ -79,7 +86,8 @@ export class RecordingSession {
     if (settings.kind === "lay") this.update({ settings: { ...settings, ...fields } });
   }
 
-  placeMarker(kind: MarkerKind): Marker {
+  placeMarker(kind: MarkerKind): void {
+    if (this.isDoubleTap(this.markers, kind)) return;
     const { position } = this.fixLog.progress.getFigures();
     if (!position) throw new UserFacingError("No marker placed. GPS has no position yet.");
     if (this.markers.length >= MAX_MARKERS) {
@@ -96,7 +104,6 @@ export class RecordingSession {
     };
     this.markers = [...this.markers, marker];
     this.commit(() => queries.upsertMarker(this.database, marker));
-    return marker;
   }
 
   setMarkerNote(marker: Marker, note: string | null): void {
@@ -113,8 +120,9 @@ export class RecordingSession {
   }
 
   addEvent(kind: WalkEventKind): void {
+    if (this.isDoubleTap(this.events, kind)) return;
     if (this.events.length >= MAX_WALK_EVENTS) {
-      throw new UserFacingError(`A walk can have at most ${MAX_WALK_EVENTS} of these notes.`);
+      throw new UserFacingError(`A walk can have at most ${MAX_WALK_EVENTS} calls.`);
     }
     const event = { id: this.database.createId(), kind, t: this.options.clock.now() };
     this.events = [...this.events, event];
@@ -155,6 +163,27 @@ export class RecordingSession {
       polylines: progress.getPolylines(),
       hasPendingWrites: this.writes.hasPendingWrites,
     };
+  }
+
+  private isDoubleTap<Entry extends Marker | WalkEvent>(
+    entries: readonly Entry[],
+    kind: Entry["kind"],
+  ): boolean {
+    const last = entries.at(-1);
+    return last?.kind === kind && this.options.clock.now() - last.t < DOUBLE_TAP_INTERVAL_MS;
+  }
+
+  /**
+   * Drops each fix that is far ahead of both the clock and the fix delivered before it. The clock
+   * alone would drop every fix on a phone whose clock is behind satellite time.
+   */
+  private dropFutureFixes(fixes: readonly Fix[]): Fix[] {
+    const knownTime = Math.max(this.options.clock.now(), this.fixLog.newestTime);
+    return fixes.filter((fix) => {
+      const isPlausible = fix.t <= Math.max(knownTime, this.lastDeliveredTime) + MAX_TIME_LEAD_MS;
+      this.lastDeliveredTime = fix.t;
+      return isPlausible;
+    });
   }
 
   private commit(write: () => void): void {

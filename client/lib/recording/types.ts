@@ -1,13 +1,22 @@
-import type { EpochMs, Fix } from "@/lib/domain/geometry";
+import type { EpochMs, Fix, TimeRange } from "@/lib/domain/geometry";
 import type { Marker, Units, WalkEvent } from "@/lib/domain/records";
 import type { TrackFormValues } from "@/lib/forms/trackForm";
 import type { LayTargets } from "@/lib/templates/templates";
+
+/** What the layer changed on the lay summary. */
+export interface DraftEdits {
+  trim: TimeRange | null;
+  hasEndMarker: boolean;
+  /** The time of the path's last point when the edits were made. */
+  pathEnd: EpochMs;
+}
 
 export interface LaySettings extends TrackFormValues {
   kind: "lay";
   templateId: string | null;
   targets: LayTargets | null;
   hidden: boolean;
+  draftEdits?: DraftEdits;
 }
 
 export interface WalkSettings {

@@ -39,7 +39,7 @@ function LaySummary({ session, settings }: LaySummaryProps): ReactElement {
   const { clock, notifications } = useServices();
   const recorder = useRecorder();
   const discardLay = useDiscardLay();
-  const editor = useLayDraft(session);
+  const editor = useLayDraft(session, settings);
   const { draft, wholeDraft } = editor;
   const { control, handleSubmit } = useLaySummaryForm(session, settings);
   const weather = useWeatherPreview(wholeDraft.path.at(0) ?? null, wholeDraft.laidStart);
