@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { SPACING } from "@/constants/theme";
 import type { WalkSummary } from "@/lib/domain/records";
+import { getClosedOutcome, hasGpsFigures } from "@/lib/domain/walkFacts";
 import { countPutBacks } from "@/lib/format/labels";
 import { formatAge, formatDate } from "@/lib/format/time";
 import { formatPercent } from "@/lib/format/units";
@@ -25,6 +26,7 @@ interface WalkCardProps {
 export function WalkCard({ walk, title, subtitle, onPress }: WalkCardProps): ReactElement {
   const navigation = useNavigation();
   const { heldPct, ageH } = walk.metrics;
+  const isScored = hasGpsFigures(walk.metrics);
   return (
     <Card
       onPress={onPress ?? (() => navigation.navigate("WalkResult", { walkId: walk.id }))}
@@ -40,17 +42,17 @@ export function WalkCard({ walk, title, subtitle, onPress }: WalkCardProps): Rea
           </AppText>
         )}
         <AppText variant="caption" color="textSecondary" style={styles.date}>
-          {formatDate(walk.start)} · at {formatAge(ageH)}
+          {formatDate(walk.start)} · aged {formatAge(ageH)}
         </AppText>
-        <OutcomeBadge outcome={walk.outcome} putBackCount={countPutBacks(walk.events)} />
+        <OutcomeBadge outcome={getClosedOutcome(walk)} putBackCount={countPutBacks(walk.events)} />
       </View>
-      <ProgressRing fraction={heldPct / 100} size={64} thickness={6}>
+      <ProgressRing fraction={isScored ? heldPct / 100 : 0} size={64} thickness={6}>
         <AppText
           variant="smallStrong"
           allowFontScaling={false}
-          accessibilityLabel={`${formatPercent(heldPct)} held`}
+          accessibilityLabel={isScored ? `${formatPercent(heldPct)} held` : "No GPS"}
         >
-          {formatPercent(heldPct)}
+          {isScored ? formatPercent(heldPct) : "–"}
         </AppText>
       </ProgressRing>
     </Card>

@@ -24,7 +24,7 @@ export function ProgressCard({ walks, metric }: ProgressCardProps): ReactElement
   const series = useMemo(() => buildProgressSeries(walks, metric), [walks, metric]);
   const title = METRIC_LABELS[metric].long;
   const { figure, context } = describeProgress(series, metric, units);
-  const missingWalkCount = MIN_TREND_WALK_COUNT - walks.length;
+  const missingWalkCount = MIN_TREND_WALK_COUNT - series.walkCount;
   // A rate is 0% or 100% for a single walk, so only its running average is worth plotting.
   const lines = isRateMetric(metric)
     ? { points: series.trend }
@@ -49,7 +49,10 @@ export function ProgressCard({ walks, metric }: ProgressCardProps): ReactElement
         />
       )}
       {missingWalkCount > 0 && (
-        <ProgressBar label="Walks towards a trend" fraction={walks.length / MIN_TREND_WALK_COUNT} />
+        <ProgressBar
+          label="Walks towards a trend"
+          fraction={series.walkCount / MIN_TREND_WALK_COUNT}
+        />
       )}
       <AppText variant="caption" color="textSecondary">
         {missingWalkCount > 0

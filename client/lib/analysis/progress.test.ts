@@ -87,3 +87,7 @@ describe("series", () => {
     expect(buildHeldSeries(Array(2000).fill(80)).points).toHaveLength(100);
   });
 });
+
+test("a walk with no GPS is left out of the held series", () => {
+  expect(buildHeldSeries([80, null, 60])).toMatchObject({ walkCount: 2, mean: 70 });
+});

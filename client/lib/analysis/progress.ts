@@ -11,8 +11,9 @@ export interface ProgressWalk {
   id: string;
   start: EpochMs;
   outcome: Outcome;
-  heldPct: number;
-  maxDevM: number;
+  /** This and `maxDevM` are null for a walk with no GPS. */
+  heldPct: number | null;
+  maxDevM: number | null;
   ageH: number;
   putBackCount: number;
   /** Whether the trail stayed hidden for the whole walk. */
@@ -48,7 +49,7 @@ export function isRateMetric(metric: ProgressMetric): metric is "foundPct" | "fo
 }
 
 /** A rate is 100 or 0 for one walk, so that its mean over walks is a percentage. */
-export function getMetricValue(walk: ProgressWalk, metric: ProgressMetric): number {
+export function getMetricValue(walk: ProgressWalk, metric: ProgressMetric): number | null {
   if (!isRateMetric(metric)) return walk[metric];
   const isHelpAllowed = metric === "foundPct";
   return walk.outcome === "found" && (isHelpAllowed || walk.putBackCount === 0) ? 100 : 0;

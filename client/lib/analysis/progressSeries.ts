@@ -27,11 +27,12 @@ export interface ProgressSeries {
   change: { walkCount: number; previous: number; recent: number } | null;
 }
 
-/** `walks` is in ascending time. */
+/** `allWalks` is in ascending time. Walks with no value for `metric` are left out. */
 export function buildProgressSeries(
-  walks: readonly ProgressWalk[],
+  allWalks: readonly ProgressWalk[],
   metric: ProgressMetric,
 ): ProgressSeries {
+  const walks = allWalks.filter((walk) => getMetricValue(walk, metric) !== null);
   const values = walks.map((walk) => getMetricValue(walk, metric));
   const getMeanBefore = (endIndex: number, count: number): number =>
     mean(values.slice(Math.max(endIndex - count, 0), endIndex)) ?? 0;

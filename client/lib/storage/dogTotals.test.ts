@@ -34,6 +34,13 @@ test("the found rate and the means are over all closed walks", () => {
   });
 });
 
+test("a walk with no GPS counts for the found rate and not for the means", () => {
+  addWalk(dog, { outcome: "not_found" }, 90, 10);
+  const walk = buildWalk(track, dog, { outcome: "found" });
+  createWalk(database, { ...walk, metrics: { ...walk.metrics, heldPct: 0, distanceM: 0 } });
+  expect(getDogStatistics(database, dog.id)).toMatchObject({ foundPct: 50, meanHeldPct: 90 });
+});
+
 test("a walk in review does not count", () => {
   addWalk(dog, { state: "review" });
   expect(getDogStatistics(database, dog.id)).toMatchObject({ walkCount: 0, foundPct: null });

@@ -3,6 +3,7 @@ import { and, count, eq, gte, lt, sql } from "drizzle-orm";
 import type { TimeRange } from "@/lib/domain/geometry";
 import type { Database } from "@/lib/services";
 
+import { selectGpsMetric, selectMetric } from "./metricColumns";
 import { tracks, walks } from "./schema";
 
 interface PeriodTotals {
@@ -25,8 +26,8 @@ export function getPeriodTotals(database: Database, { start, end }: TimeRange): 
     .select({
       walkCount: count(),
       foundCount: sql<number>`total(${walks.outcome} = 'found')`,
-      distanceM: sql<number>`total(json_extract(${walks.metrics}, '$.distanceM'))`,
-      meanHeldPct: sql<number | null>`avg(json_extract(${walks.metrics}, '$.heldPct'))`,
+      distanceM: sql<number>`total(${selectMetric("distanceM")})`,
+      meanHeldPct: sql<number | null>`avg(${selectGpsMetric("heldPct")})`,
     })
     .from(walks)
     .where(and(eq(walks.state, "closed"), gte(walks.start, start), lt(walks.start, end)))

@@ -1,17 +1,13 @@
-import { and, desc, eq, type SQL, sql } from "drizzle-orm";
+import { and, desc, eq, sql } from "drizzle-orm";
 
 import type { ProgressWalk } from "@/lib/analysis/progress";
 import { isBlindWalk } from "@/lib/domain/blind";
-import type { Metrics, Outcome } from "@/lib/domain/records";
+import type { Outcome } from "@/lib/domain/records";
 import { countPutBacks } from "@/lib/format/labels";
 import type { Database } from "@/lib/services";
 
+import { selectGpsMetric, selectMetric } from "./metricColumns";
 import { tracks, walks } from "./schema";
-
-/** Lets SQLite read one number, so that a long history parses no metrics JSON in JavaScript. */
-function selectMetric(name: keyof Metrics): SQL<number> {
-  return sql<number>`json_extract(${walks.metrics}, ${`$.${name}`})`;
-}
 
 /** The dog's closed walks in ascending time; with `maxCount`, only the newest of them. */
 export function listProgressWalks(
@@ -24,8 +20,8 @@ export function listProgressWalks(
       id: walks.id,
       start: walks.start,
       outcome: sql<Outcome>`${walks.outcome}`,
-      heldPct: selectMetric("heldPct"),
-      maxDevM: selectMetric("maxDevM"),
+      heldPct: selectGpsMetric("heldPct"),
+      maxDevM: selectGpsMetric("maxDevM"),
       ageH: selectMetric("ageH"),
       events: walks.events,
       wasHidden: walks.wasHidden,

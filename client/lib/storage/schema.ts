@@ -43,6 +43,8 @@ export const dogTotals = sqliteTable("dog_totals", {
   walkCount: integer("walk_count").notNull(),
   foundCount: integer("found_count").notNull(),
   brokenOffCount: integer("broken_off_count").notNull(),
+  /** The walks with GPS figures, which the two sums are over. */
+  scoredCount: integer("scored_count").notNull(),
   heldPctSum: real("held_pct_sum").notNull(),
   maxDevMSum: real("max_dev_m_sum").notNull(),
 });

@@ -3,6 +3,7 @@ CREATE TABLE `dog_totals` (
 	`walk_count` integer NOT NULL,
 	`found_count` integer NOT NULL,
 	`broken_off_count` integer NOT NULL,
+	`scored_count` integer NOT NULL,
 	`held_pct_sum` real NOT NULL,
 	`max_dev_m_sum` real NOT NULL
 );
