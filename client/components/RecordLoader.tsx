@@ -31,7 +31,7 @@ export function RecordLoader<Data>({
         <EmptyState
           icon="search"
           title={`${noun} not found`}
-          message="It may have been deleted on another phone."
+          message="It has been deleted, on this phone or another."
           action={{ label: "Go back", variant: "outline", onPress: navigation.goBack }}
         />
       )}

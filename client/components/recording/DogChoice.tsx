@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import type { ReactElement } from "react";
+import { type ReactElement, useEffect, useRef } from "react";
 
 import { Button } from "@/components/Button";
 import { Chip } from "@/components/Chip";
@@ -15,9 +15,24 @@ interface DogChoiceProps {
   onChange: (dogId: string) => void;
 }
 
+/** A dog that is added from here becomes the choice. */
 export function DogChoice({ dogs, dogId, error, onChange }: DogChoiceProps): ReactElement {
   const navigation = useNavigation();
-  const addDog = (): void => navigation.navigate("DogForm", {});
+  const dogsBeforeAdding = useRef<readonly Dog[] | null>(null);
+
+  function addDog(): void {
+    dogsBeforeAdding.current = dogs;
+    navigation.navigate("DogForm", {});
+  }
+
+  useEffect(() => {
+    const knownDogs = dogsBeforeAdding.current;
+    const addedDog = knownDogs && dogs.find((dog) => !knownDogs.some(({ id }) => id === dog.id));
+    if (!addedDog) return;
+    dogsBeforeAdding.current = null;
+    onChange(addedDog.id);
+  }, [dogs, onChange]);
+
   if (dogs.length === 0) {
     return (
       <Notice

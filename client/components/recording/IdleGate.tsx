@@ -11,13 +11,22 @@ interface IdleGateProps {
   children: ReactElement;
 }
 
+const TEXTS = {
+  lay: {
+    message: "The trail that you are laying isn't saved yet. Save or discard it first.",
+    actionLabel: "Back to the new trail",
+  },
+  walk: {
+    message: "A walk is still being recorded. Stop it first.",
+    actionLabel: "Back to the walk",
+  },
+};
+
 /** Shows `children` unless another recording was already in progress when the screen opened. */
 export function IdleGate({ title, children }: IdleGateProps): ReactElement {
   const navigation = useNavigation();
   const name = useRecorderState(getRecordingRouteName);
-  const noun = useRecorderState(({ live }) =>
-    live?.recording.settings.kind === "walk" ? "walk" : "trail",
-  );
+  const kind = useRecorderState(({ live }) => live?.recording.settings.kind ?? "lay");
   const [wasRecording] = useState(name !== null);
   if (!wasRecording || !name) return children;
   return (
@@ -25,9 +34,9 @@ export function IdleGate({ title, children }: IdleGateProps): ReactElement {
       <EmptyState
         icon="trail"
         title="One recording at a time"
-        message={`Finish the ${noun} that you started before you begin another recording.`}
+        message={TEXTS[kind].message}
         action={{
-          label: `Back to the ${noun}`,
+          label: TEXTS[kind].actionLabel,
           onPress: () => navigation.dispatch(replaceRecordingRoutes({ name })),
         }}
       />

@@ -9,7 +9,7 @@ import { SPACING } from "@/constants/theme";
 import { MAX_VOICE_INTERVAL_M, MIN_VOICE_INTERVAL_M } from "@/lib/domain/limits";
 import type { Track } from "@/lib/domain/records";
 import { hasMarkerAtEnd } from "@/lib/recording/autoEnd";
-import type { WalkChoices } from "@/lib/recording/walkSetup";
+import { VOICE_INTERVAL_STEP, type WalkChoices } from "@/lib/recording/walkSetup";
 
 interface WalkOptionsProps {
   track: Track;
@@ -35,7 +35,7 @@ export function WalkOptions({ track, choices, onChange }: WalkOptionsProps): Rea
               valueM={choices.voiceEveryM}
               minM={MIN_VOICE_INTERVAL_M}
               maxM={MAX_VOICE_INTERVAL_M}
-              step={25}
+              step={VOICE_INTERVAL_STEP}
               describe={(distance) => `Every ${distance}`}
               onChange={(voiceEveryM) => onChange({ voiceEveryM })}
             />

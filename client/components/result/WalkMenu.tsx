@@ -57,6 +57,11 @@ export function WalkMenu({ track, walk, ...sheet }: WalkMenuProps): ReactElement
       onPress: () => navigation.navigate("WalkCompare", { walkId }),
     },
     {
+      title: "Open trail",
+      icon: "trail",
+      onPress: () => navigation.navigate("TrackDetail", { trackId: track.id }),
+    },
+    {
       title: "Back to the start",
       icon: "navigation",
       onPress: () => navigation.navigate("FindStart", { trackId: track.id }),

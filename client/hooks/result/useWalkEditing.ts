@@ -4,15 +4,22 @@ import type { WalkEditing } from "@/components/result/types";
 import { useServices } from "@/contexts/ServicesContext";
 import { useToast } from "@/contexts/ToastContext";
 import { useLocalMutation } from "@/hooks/data/useLocalMutation";
+import { useIsOnline } from "@/hooks/data/useSyncStatus";
 import type { Track, Walk } from "@/lib/domain/records";
 import { insertEvent, rescoreWalk } from "@/lib/result/walkEdits";
 import { closeWalk, updateWalk, type WalkUpdate } from "@/lib/storage/walks";
+
+function describeClosure(isShared: boolean, isOnline: boolean): string {
+  if (!isShared) return "Walk closed";
+  return isOnline ? "Walk closed and posted" : "Walk closed. It is posted when you have a signal.";
+}
 
 /** Saves each edit of the result at once. */
 export function useWalkEditing(track: Track, walk: Walk, openNotes: () => void): WalkEditing {
   const { createId } = useServices();
   const navigation = useNavigation();
   const { showToast } = useToast();
+  const isOnline = useIsOnline();
   const { mutate: saveUpdate } = useLocalMutation((database, update: WalkUpdate) =>
     updateWalk(database, walk.id, update),
   );
@@ -32,7 +39,7 @@ export function useWalkEditing(track: Track, walk: Walk, openNotes: () => void):
     removeEvent: (id) => saveUpdate({ events: walk.events.filter((event) => event.id !== id) }),
     closeWalk: () =>
       saveClosure(undefined, {
-        onSuccess: () => showToast(walk.shared ? "Walk closed and posted" : "Walk closed"),
+        onSuccess: () => showToast(describeClosure(walk.shared, isOnline)),
       }),
   };
 }

@@ -3,23 +3,28 @@ import { useEffect } from "react";
 
 import { useServices } from "@/contexts/ServicesContext";
 import { useToast } from "@/contexts/ToastContext";
+import { useRecorderState } from "@/hooks/recording/useRecorder";
 import { parseReminderTrackId, updateReminders } from "@/lib/tracks/reminders";
 
 import { useAgeingTracks } from "./useAgeingTracks";
 
-/** Keeps a reminder scheduled for each ageing track, and opens the track when one is tapped. */
+/** Keeps a reminder scheduled for each ageing track until its walk starts, and opens a tapped one. */
 export function useReminders(): void {
   const services = useServices();
   const navigation = useNavigation();
   const { showError } = useToast();
   const { data: tracks } = useAgeingTracks();
+  const activeTrackId = useRecorderState(({ live }) =>
+    live?.recording.settings.kind === "walk" ? live.recording.settings.trackId : null,
+  );
 
   useEffect(() => {
     if (!tracks) return;
-    updateReminders(services, tracks).catch(() =>
+    const unwalkedTracks = tracks.filter(({ id }) => id !== activeTrackId);
+    updateReminders(services, unwalkedTracks).catch(() =>
       showError("The reminder for your trail couldn't be set."),
     );
-  }, [services, tracks, showError]);
+  }, [services, tracks, activeTrackId, showError]);
 
   useEffect(
     () =>

@@ -48,3 +48,10 @@ it("takes voice and auto-end from the previous walk", () => {
 
   expect(toWalkSettings(choices, repeatContext)).toMatchObject({ voiceEveryM: 50, autoEnd: true });
 });
+
+it("rounds a voice interval in metres to whole steps of yards", () => {
+  const user = { ...context.user, units: "mi" } as const;
+  const lastWalk = { voiceEveryM: 100, autoEnd: false };
+
+  expect(resolveChoices({ ...context, user, lastWalk }, {}).voiceEveryM).toBeCloseTo(91.44);
+});

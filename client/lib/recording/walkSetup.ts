@@ -1,8 +1,12 @@
 import type { EpochMs } from "@/lib/domain/geometry";
-import { DEFAULT_VOICE_INTERVAL_M } from "@/lib/domain/limits";
-import type { Dog, Track, TrackSummary, User, WalkSummary } from "@/lib/domain/records";
+import {
+  DEFAULT_VOICE_INTERVAL_M,
+  MAX_VOICE_INTERVAL_M,
+  MIN_VOICE_INTERVAL_M,
+} from "@/lib/domain/limits";
+import type { Dog, Track, TrackSummary, Units, User, WalkSummary } from "@/lib/domain/records";
 import { MS_PER_DAY } from "@/lib/domain/time";
-import { fromShortDistance } from "@/lib/format/units";
+import { fromShortDistance, toShortDistance } from "@/lib/format/units";
 import type { Database } from "@/lib/services";
 import { listDogs } from "@/lib/storage/dogs";
 import { getTrack } from "@/lib/storage/tracks";
@@ -11,6 +15,8 @@ import { listWalks } from "@/lib/storage/walkLists";
 import type { WalkSettings } from "./types";
 
 const MAX_UNQUESTIONED_AGE_MS = 7 * MS_PER_DAY;
+/** In metres or yards. */
+export const VOICE_INTERVAL_STEP = 25;
 
 /** What Walk setup asks. Null means that the handler has not answered. */
 export interface WalkChoices {
@@ -49,6 +55,13 @@ export function shouldAskIfRelaid(track: TrackSummary, now: EpochMs): boolean {
   return now - track.laidStart > MAX_UNQUESTIONED_AGE_MS;
 }
 
+/** Rounds to a step of `units`, so that 100 m does not become "109 yards" when the units change. */
+function roundVoiceInterval(intervalM: number, units: Units): number {
+  const stepCount = Math.round(toShortDistance(intervalM, units) / VOICE_INTERVAL_STEP);
+  const roundedM = fromShortDistance(stepCount * VOICE_INTERVAL_STEP, units);
+  return Math.min(MAX_VOICE_INTERVAL_M, Math.max(MIN_VOICE_INTERVAL_M, roundedM));
+}
+
 /** Fills in what the handler has not changed, from the track, the dog and the previous walk. */
 export function resolveChoices(
   { track, dogs, user, lastWalk, now }: WalkSetupContext,
@@ -60,7 +73,7 @@ export function resolveChoices(
   return {
     corridorM: user.defaultCorridorM,
     isVoiceOn: Boolean(lastWalk?.voiceEveryM),
-    voiceEveryM: lastWalk?.voiceEveryM ?? fromShortDistance(DEFAULT_VOICE_INTERVAL_M, user.units),
+    voiceEveryM: roundVoiceInterval(lastWalk?.voiceEveryM ?? DEFAULT_VOICE_INTERVAL_M, user.units),
     autoEnd: lastWalk?.autoEnd ?? false,
     isRelaid: shouldAskIfRelaid(track, now) ? null : false,
     relaidAt: now,

@@ -67,7 +67,7 @@ export const TEMPLATES: readonly Template[] = [
     targets: { lengthM: 900, cornerCount: 2, woundBedCount: 2 },
     targetAgeH: 12,
     bloodMl: 330,
-    remark: "900 to 1,000 metres, with the wound beds at the corners.",
+    remark: "The trail may be about a tenth longer. The wound beds lie at the corners.",
     ruleSource: "Suomen Kennelliitto",
   },
   {
