@@ -8,6 +8,23 @@ const sharedConfig = {
   moduleNameMapper: { "^@/(.*)$": "<rootDir>/client/$1" },
 };
 
+const nativeConfig = {
+  ...sharedConfig,
+  moduleNameMapper: {
+    ...sharedConfig.moduleNameMapper,
+    // The entry that Metro uses. Worklets in the CommonJS build capture all of React Native.
+    "^@gorhom/bottom-sheet$": "@gorhom/bottom-sheet/src",
+  },
+  resolver: "react-native-worklets/jest/resolver",
+  setupFiles: ["react-native-gesture-handler/jestSetup"],
+  transform: { "\\.mjs$": "babel-jest" },
+  transformIgnorePatterns: [
+    `/node_modules/(?!${ESM_PACKAGES}|${REACT_NATIVE_PACKAGES})`,
+    "/node_modules/react-native-reanimated/plugin/",
+    "/node_modules/@react-native/babel-preset/",
+  ],
+};
+
 module.exports = {
   testTimeout: 60_000,
   projects: [
@@ -24,19 +41,12 @@ module.exports = {
       },
       transformIgnorePatterns: [`/node_modules/(?!${ESM_PACKAGES})`],
     },
+    { ...nativeConfig, displayName: "ios", preset: "jest-expo", testMatch: ["**/*.test.tsx"] },
     {
-      ...sharedConfig,
-      displayName: "native",
-      preset: "jest-expo",
-      testMatch: ["**/*.test.tsx"],
-      resolver: "react-native-worklets/jest/resolver",
-      setupFiles: ["react-native-gesture-handler/jestSetup"],
-      transform: { "\\.mjs$": "babel-jest" },
-      transformIgnorePatterns: [
-        `/node_modules/(?!${ESM_PACKAGES}|${REACT_NATIVE_PACKAGES})`,
-        "/node_modules/react-native-reanimated/plugin/",
-        "/node_modules/@react-native/babel-preset/",
-      ],
+      ...nativeConfig,
+      displayName: "android",
+      preset: "jest-expo/android",
+      testMatch: ["**/App.test.tsx"],
     },
   ],
 };
