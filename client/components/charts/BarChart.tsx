@@ -6,7 +6,7 @@ import Svg, { Rect } from "react-native-svg";
 import { SPACING } from "@/constants/theme";
 import { useTheme } from "@/contexts/ThemeContext";
 
-import { AppText } from "../AppText";
+import { AppText } from "@/components/AppText";
 import type { ChartBar } from "./types";
 
 interface BarChartProps {

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { SPACING } from "@/constants/theme";
 
-import { AppText } from "../AppText";
+import { AppText } from "@/components/AppText";
 
 interface ChartHeaderProps {
   title: string;

@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from "react";
 
-import { ActionSheet } from "../ActionSheet";
-import { IconButton } from "../IconButton";
-import type { IconName } from "../icons/Icon";
+import { ActionSheet } from "@/components/ActionSheet";
+import { IconButton } from "@/components/IconButton";
+import type { IconName } from "@/components/icons/Icon";
 import type { BaseLayer } from "./types";
 import { useBaseLayer } from "./useBaseLayer";
 

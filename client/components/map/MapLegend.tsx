@@ -4,7 +4,7 @@ import Svg from "react-native-svg";
 
 import { SPACING } from "@/constants/theme";
 
-import { AppText } from "../AppText";
+import { AppText } from "@/components/AppText";
 import { CasedPath } from "./CasedPath";
 import { useLineStyles } from "./lineStyles";
 import { MapChip, MAX_MAP_TEXT_SCALE } from "./MapChip";

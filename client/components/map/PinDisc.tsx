@@ -4,7 +4,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import { PIN_COLORS } from "@/constants/mapColors";
 import { RADIUS } from "@/constants/theme";
 
-import { Icon, type IconName } from "../icons/Icon";
+import { Icon, type IconName } from "@/components/icons/Icon";
 
 interface PinDiscProps {
   color: string;

@@ -5,8 +5,8 @@ import { PIN_COLORS } from "@/constants/mapColors";
 import { RADIUS } from "@/constants/theme";
 import type { MarkerVerdict } from "@/lib/domain/records";
 
-import { AppText } from "../AppText";
-import { Icon, type IconName } from "../icons/Icon";
+import { AppText } from "@/components/AppText";
+import { Icon, type IconName } from "@/components/icons/Icon";
 import { PIN_SHADOW, PinDisc } from "./PinDisc";
 import { PIN_BOX } from "./pinLayout";
 

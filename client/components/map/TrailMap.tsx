@@ -7,7 +7,7 @@ import { useLayoutSize } from "@/hooks/useLayoutSize";
 import { useUnits } from "@/hooks/useUnits";
 import type { Weather } from "@/lib/domain/records";
 
-import { IconButton } from "../IconButton";
+import { IconButton } from "@/components/IconButton";
 import { BaseLayerButton } from "./BaseLayerButton";
 import { fitLayers } from "./layers";
 import { type LegendItem, MapLegend } from "./MapLegend";

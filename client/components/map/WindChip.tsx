@@ -5,8 +5,8 @@ import type { Units, Weather } from "@/lib/domain/records";
 import { formatCompassPoint } from "@/lib/format/labels";
 import { formatWindSpeed } from "@/lib/format/units";
 
-import { AppText } from "../AppText";
-import { Icon } from "../icons/Icon";
+import { AppText } from "@/components/AppText";
+import { Icon } from "@/components/icons/Icon";
 import { MapChip, MAX_MAP_TEXT_SCALE } from "./MapChip";
 
 interface WindChipProps {

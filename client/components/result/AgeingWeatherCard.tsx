@@ -5,11 +5,11 @@ import type { AgeingWeather } from "@/lib/domain/records";
 import { formatAge } from "@/lib/format/time";
 import { formatPrecipitation, formatTemperature } from "@/lib/format/units";
 
-import { AppText } from "../AppText";
-import { Card } from "../Card";
-import { FigureRow } from "../FigureRow";
-import { WeatherCard } from "../WeatherCard";
-import { WeatherCredit } from "../WeatherCredit";
+import { AppText } from "@/components/AppText";
+import { Card } from "@/components/Card";
+import { FigureRow } from "@/components/FigureRow";
+import { WeatherCard } from "@/components/WeatherCard";
+import { WeatherCredit } from "@/components/WeatherCredit";
 
 interface AgeingWeatherCardProps {
   weather: AgeingWeather | null;

@@ -10,11 +10,11 @@ import { formatShortDistance, fromShortDistance, toShortDistance } from "@/lib/f
 import { hasUsableFixes } from "@/lib/result/recordingFaults";
 import { createResultCharts, type ResultChart } from "@/lib/result/resultCharts";
 
-import { AppText } from "../AppText";
-import { Card } from "../Card";
-import { ChartHeader } from "../charts/ChartHeader";
-import { LineChart } from "../charts/LineChart";
-import { Notice } from "../Notice";
+import { AppText } from "@/components/AppText";
+import { Card } from "@/components/Card";
+import { ChartHeader } from "@/components/charts/ChartHeader";
+import { LineChart } from "@/components/charts/LineChart";
+import { Notice } from "@/components/Notice";
 import type { ResultProps } from "./types";
 
 interface CursorChartProps extends Pick<ResultProps, "analysis" | "replay"> {

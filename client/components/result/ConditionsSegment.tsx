@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useMissingWeatherState } from "@/hooks/data/useWeather";
 import { hasUsableFixes } from "@/lib/result/recordingFaults";
 
-import { WeatherCard } from "../WeatherCard";
+import { WeatherCard } from "@/components/WeatherCard";
 import { AgeingWeatherCard } from "./AgeingWeatherCard";
 import { LegList } from "./LegList";
 import type { ResultProps } from "./types";

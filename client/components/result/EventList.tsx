@@ -8,12 +8,12 @@ import { useUnits } from "@/hooks/useUnits";
 import type { WalkEventKind } from "@/lib/domain/records";
 import { describeMoment, EVENT_LABELS } from "@/lib/result/descriptions";
 
-import { AppText } from "../AppText";
-import { Button } from "../Button";
-import { IconButton } from "../IconButton";
-import { ListGroup } from "../ListGroup";
-import { EVENT_ICONS } from "../map/Pin";
-import { PinDisc } from "../map/PinDisc";
+import { AppText } from "@/components/AppText";
+import { Button } from "@/components/Button";
+import { IconButton } from "@/components/IconButton";
+import { ListGroup } from "@/components/ListGroup";
+import { EVENT_ICONS } from "@/components/map/Pin";
+import { PinDisc } from "@/components/map/PinDisc";
 import { SplitRow } from "./SplitRow";
 import type { ResultProps, WalkEditing } from "./types";
 

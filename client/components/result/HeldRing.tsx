@@ -3,8 +3,8 @@ import { View } from "react-native";
 
 import { formatNumber, formatPercent } from "@/lib/format/units";
 
-import { AppText } from "../AppText";
-import { ProgressRing } from "../ProgressRing";
+import { AppText } from "@/components/AppText";
+import { ProgressRing } from "@/components/ProgressRing";
 import { NO_VALUE } from "./ResultFigures";
 
 interface HeldRingProps {

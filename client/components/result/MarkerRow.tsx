@@ -14,10 +14,10 @@ import {
   toggleVerdict,
 } from "@/lib/result/markerStatus";
 
-import { Badge, type BadgeProps } from "../Badge";
-import { VERDICT_ICONS } from "../map/PinLabel";
-import { MarkerIcon } from "../MarkerIcon";
-import { Touchable } from "../Touchable";
+import { Badge, type BadgeProps } from "@/components/Badge";
+import { VERDICT_ICONS } from "@/components/map/PinLabel";
+import { MarkerIcon } from "@/components/MarkerIcon";
+import { Touchable } from "@/components/Touchable";
 import { SplitRow } from "./SplitRow";
 import type { ResultProps } from "./types";
 

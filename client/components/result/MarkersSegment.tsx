@@ -3,8 +3,8 @@ import type { ReactElement } from "react";
 import { applyCorrections } from "@/lib/analysis/corrections";
 import { MARKER_KINDS, type MarkerKind } from "@/lib/domain/records";
 
-import { AppText } from "../AppText";
-import { ListGroup } from "../ListGroup";
+import { AppText } from "@/components/AppText";
+import { ListGroup } from "@/components/ListGroup";
 import { MarkerRow } from "./MarkerRow";
 import type { ResultProps } from "./types";
 

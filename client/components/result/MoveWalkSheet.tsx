@@ -6,9 +6,9 @@ import type { Dog, Track, Walk } from "@/lib/domain/records";
 import { rescoreWalk } from "@/lib/result/walkEdits";
 import { updateWalk } from "@/lib/storage/walks";
 
-import { ActionSheet } from "../ActionSheet";
-import { DogAvatar } from "../dogs/DogAvatar";
-import type { SheetProps } from "../Sheet";
+import { ActionSheet } from "@/components/ActionSheet";
+import { DogAvatar } from "@/components/dogs/DogAvatar";
+import type { SheetProps } from "@/components/Sheet";
 
 interface MoveWalkSheetProps extends Pick<SheetProps, "isOpen" | "onClose"> {
   track: Track;

@@ -3,9 +3,9 @@ import type { ReactElement } from "react";
 import { useNotesDraft } from "@/hooks/result/useNotesDraft";
 import type { Walk } from "@/lib/domain/records";
 
-import { Button } from "../Button";
-import { Sheet, type SheetProps } from "../Sheet";
-import { TextField } from "../TextField";
+import { Button } from "@/components/Button";
+import { Sheet, type SheetProps } from "@/components/Sheet";
+import { TextField } from "@/components/TextField";
 
 interface NotesSheetProps extends Pick<SheetProps, "isOpen" | "onClose"> {
   walk: Pick<Walk, "id" | "notes">;

@@ -4,10 +4,10 @@ import { StyleSheet, View } from "react-native";
 import { SPACING } from "@/constants/theme";
 import type { Walk } from "@/lib/domain/records";
 
-import { AppText } from "../AppText";
-import { Button } from "../Button";
-import { Icon } from "../icons/Icon";
-import { ScreenFooter } from "../ScreenFooter";
+import { AppText } from "@/components/AppText";
+import { Button } from "@/components/Button";
+import { Icon } from "@/components/icons/Icon";
+import { ScreenFooter } from "@/components/ScreenFooter";
 import { OutcomePicker } from "./OutcomePicker";
 import type { WalkEditing } from "./types";
 

@@ -7,10 +7,10 @@ import { useTheme } from "@/contexts/ThemeContext";
 import { type Outcome, OUTCOMES } from "@/lib/domain/records";
 import { OUTCOME_LABELS } from "@/lib/format/labels";
 
-import { AppText } from "../AppText";
-import { Icon } from "../icons/Icon";
-import { OUTCOME_STYLES } from "../OutcomeBadge";
-import { Touchable } from "../Touchable";
+import { AppText } from "@/components/AppText";
+import { Icon } from "@/components/icons/Icon";
+import { OUTCOME_STYLES } from "@/components/OutcomeBadge";
+import { Touchable } from "@/components/Touchable";
 
 interface OutcomePickerProps {
   value: Outcome | null;

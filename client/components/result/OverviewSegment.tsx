@@ -2,9 +2,9 @@ import type { ReactElement } from "react";
 
 import { hasUsableFixes } from "@/lib/result/recordingFaults";
 
-import { ListGroup } from "../ListGroup";
-import { ListRow } from "../ListRow";
-import { SwitchRow } from "../SwitchRow";
+import { ListGroup } from "@/components/ListGroup";
+import { ListRow } from "@/components/ListRow";
+import { SwitchRow } from "@/components/SwitchRow";
 import { EventList } from "./EventList";
 import { ExcursionList } from "./ExcursionList";
 import { RecordingNotices } from "./RecordingNotices";

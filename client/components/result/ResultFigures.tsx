@@ -4,7 +4,7 @@ import { useUnits } from "@/hooks/useUnits";
 import type { Metrics } from "@/lib/domain/records";
 import { formatNumber, getShortDistanceFigure } from "@/lib/format/units";
 
-import { type Figure, FigureRow } from "../FigureRow";
+import { type Figure, FigureRow } from "@/components/FigureRow";
 
 interface ResultFiguresProps {
   metrics: Metrics;

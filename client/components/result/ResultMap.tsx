@@ -9,10 +9,10 @@ import { useUnits } from "@/hooks/useUnits";
 import { describeOverlay } from "@/lib/result/descriptions";
 import { hasUsableFixes } from "@/lib/result/recordingFaults";
 
-import { IconButton } from "../IconButton";
-import { MapLegend } from "../map/MapLegend";
-import { TrailMap } from "../map/TrailMap";
-import { WindChip } from "../map/WindChip";
+import { IconButton } from "@/components/IconButton";
+import { MapLegend } from "@/components/map/MapLegend";
+import { TrailMap } from "@/components/map/TrailMap";
+import { WindChip } from "@/components/map/WindChip";
 import { REPLAY_BAR_HEIGHT, ReplayBar } from "./ReplayBar";
 import { listLegendItems } from "./resultLayers";
 import type { ExcursionSelection, ResultProps } from "./types";

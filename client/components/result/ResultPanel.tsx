@@ -5,7 +5,7 @@ import { SPACING } from "@/constants/theme";
 import { useTheme } from "@/contexts/ThemeContext";
 import { useLayoutSize } from "@/hooks/useLayoutSize";
 
-import { SegmentedControl } from "../SegmentedControl";
+import { SegmentedControl } from "@/components/SegmentedControl";
 
 const SEGMENTS = ["Overview", "Charts", "Markers", "Conditions"] as const;
 export type Segment = (typeof SEGMENTS)[number];

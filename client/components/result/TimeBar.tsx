@@ -8,7 +8,7 @@ import { useLayoutSize } from "@/hooks/useLayoutSize";
 import { useScrubGesture } from "@/hooks/useScrubGesture";
 import type { EpochMs, TimeRange } from "@/lib/domain/geometry";
 
-import { PIN_SHADOW } from "../map/PinDisc";
+import { PIN_SHADOW } from "@/components/map/PinDisc";
 
 export interface TimeSpan extends TimeRange {
   color: ColorName;

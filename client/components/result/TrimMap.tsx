@@ -5,10 +5,10 @@ import { useUnits } from "@/hooks/useUnits";
 import { simplifyPath } from "@/lib/analysis/display";
 import { describeOverlay } from "@/lib/result/descriptions";
 
-import { fitLayers, mergeLayers } from "../map/layers";
-import type { LegendItem } from "../map/MapLegend";
-import { TrailMap } from "../map/TrailMap";
-import type { MapLine } from "../map/types";
+import { fitLayers, mergeLayers } from "@/components/map/layers";
+import type { LegendItem } from "@/components/map/MapLegend";
+import { TrailMap } from "@/components/map/TrailMap";
+import type { MapLine } from "@/components/map/types";
 import { createOverlayLayers } from "./resultLayers";
 import type { ResultProps } from "./types";
 

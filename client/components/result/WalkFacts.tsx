@@ -8,11 +8,11 @@ import { formatDistance, getDistanceFigure } from "@/lib/format/units";
 import { describeBlindness, describeScoring } from "@/lib/result/descriptions";
 import { hasUsableFixes } from "@/lib/result/recordingFaults";
 
-import { AppText } from "../AppText";
-import { Badge } from "../Badge";
-import { Card } from "../Card";
-import { FigureRow } from "../FigureRow";
-import { SyncBadge } from "../sync/SyncBadge";
+import { AppText } from "@/components/AppText";
+import { Badge } from "@/components/Badge";
+import { Card } from "@/components/Card";
+import { FigureRow } from "@/components/FigureRow";
+import { SyncBadge } from "@/components/sync/SyncBadge";
 import { NO_VALUE } from "./ResultFigures";
 import type { ResultProps } from "./types";
 

@@ -4,9 +4,14 @@ import type { WalkAnalysis } from "@/lib/analysis/types";
 import type { MarkerVerdict, Track, Walk } from "@/lib/domain/records";
 import { getMarkerStatus } from "@/lib/result/markerStatus";
 
-import { createMarkerPins, createSegmentLines, createStartPin, mergeLayers } from "../map/layers";
-import type { LegendItem } from "../map/MapLegend";
-import type { MapLayers, MapLineKind, MapPin } from "../map/types";
+import {
+  createMarkerPins,
+  createSegmentLines,
+  createStartPin,
+  mergeLayers,
+} from "@/components/map/layers";
+import type { LegendItem } from "@/components/map/MapLegend";
+import type { MapLayers, MapLineKind, MapPin } from "@/components/map/types";
 
 type Annotations = Pick<Walk, "events" | "markerOverrides">;
 

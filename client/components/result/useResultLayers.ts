@@ -4,8 +4,8 @@ import { simplifyPath } from "@/lib/analysis/display";
 import { trimPath } from "@/lib/analysis/path";
 import type { Excursion } from "@/lib/analysis/types";
 
-import { fitLayers, mergeLayers } from "../map/layers";
-import type { MapCamera, MapLayers, MapLine } from "../map/types";
+import { fitLayers, mergeLayers } from "@/components/map/layers";
+import type { MapCamera, MapLayers, MapLine } from "@/components/map/types";
 import { createAnnotationPins, createOverlayLayers } from "./resultLayers";
 import type { ResultProps } from "./types";
 

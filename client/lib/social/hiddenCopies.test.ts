@@ -1,8 +1,8 @@
+import { createDog } from "@/lib/storage/dogs";
+import { createTrack } from "@/lib/storage/tracks";
+import { createWalk } from "@/lib/storage/walks";
 import { buildDog, buildTrack, buildWalk } from "../../../dev/fixtures/records";
 import { openTestDatabase } from "../../../dev/storage/testDatabase";
-import { createDog } from "../storage/dogs";
-import { createTrack } from "../storage/tracks";
-import { createWalk } from "../storage/walks";
 import { getHiddenCopyState } from "./hiddenCopies";
 
 const ORIGIN_ID = crypto.randomUUID();

@@ -1,7 +1,7 @@
+import { openDatabase, removeDatabase } from "@/lib/storage/database";
 import { createSimulatedDevice } from "../../../dev/device/simulatedDevice";
 import { buildFriendship, buildPost } from "../../../dev/fixtures/socialRecords";
 import { openTestDatabase } from "../../../dev/storage/testDatabase";
-import { openDatabase, removeDatabase } from "../storage/database";
 import { purgeCachedPosts, readCachedResponse, writeCachedResponse } from "./offlineCache";
 
 describe("cached responses", () => {

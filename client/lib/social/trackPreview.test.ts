@@ -1,5 +1,5 @@
+import { encodePath } from "@/lib/domain/pathCodec";
 import { buildTrack } from "../../../dev/fixtures/records";
-import { encodePath } from "../domain/pathCodec";
 import { createTrackPreview } from "./trackPreview";
 
 const track = buildTrack({ notes: "Turns east at the brook" });

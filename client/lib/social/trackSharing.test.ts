@@ -1,11 +1,11 @@
+import { createApiClient } from "@/lib/api/client";
+import { encodePath } from "@/lib/domain/pathCodec";
+import type { EncodedTrack } from "@/lib/storage/changes";
+import { openDatabase } from "@/lib/storage/database";
+import { storePulledRecords } from "@/lib/storage/pulledRecords";
+import { createTrack, getTrackSummary } from "@/lib/storage/tracks";
 import { createSimulatedDevice } from "../../../dev/device/simulatedDevice";
 import { buildTrack } from "../../../dev/fixtures/records";
-import { createApiClient } from "../api/client";
-import { encodePath } from "../domain/pathCodec";
-import { openDatabase } from "../storage/database";
-import { storePulledRecords } from "../storage/pulledRecords";
-import type { EncodedTrack } from "../storage/changes";
-import { createTrack, getTrackSummary } from "../storage/tracks";
 import { createShareCode, storeCopy } from "./trackSharing";
 
 async function createContext({ hidden = false } = {}) {

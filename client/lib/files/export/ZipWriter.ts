@@ -2,7 +2,7 @@ import { deflateSync, strToU8, Zip, ZipPassThrough } from "fflate";
 
 import type { FileWriter } from "@/lib/services/files";
 
-import { FileError } from "../errors";
+import { FileError } from "@/lib/files/errors";
 
 /** The zip format's limit without its 64-bit extension. */
 const MAX_ENTRY_COUNT = 65_535;

@@ -13,9 +13,9 @@ import { getUser } from "@/lib/storage/user";
 import { listWalks, type WalkListItem } from "@/lib/storage/walkLists";
 import { getWalk } from "@/lib/storage/walks";
 
-import { createFileStem } from "../fileNames";
-import { formatTrackGpx, formatWalkGpx } from "../gpx/writeGpx";
-import { passCheckpoint, type TaskOptions } from "../task";
+import { createFileStem } from "@/lib/files/fileNames";
+import { formatTrackGpx, formatWalkGpx } from "@/lib/files/gpx/writeGpx";
+import { passCheckpoint, type TaskOptions } from "@/lib/files/task";
 import { ARCHIVE_README } from "./archiveReadme";
 import { formatDogLogCsv } from "./dogLog";
 import { formatWalkTitle } from "./textFiles";

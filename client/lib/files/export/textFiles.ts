@@ -8,9 +8,9 @@ import { getTrackSummary } from "@/lib/storage/tracks";
 import { getUser } from "@/lib/storage/user";
 import { getWalk } from "@/lib/storage/walks";
 
-import { FileError } from "../errors";
-import { createFileStem } from "../fileNames";
-import { formatTrackGpx, formatWalkGpx } from "../gpx/writeGpx";
+import { FileError } from "@/lib/files/errors";
+import { createFileStem } from "@/lib/files/fileNames";
+import { formatTrackGpx, formatWalkGpx } from "@/lib/files/gpx/writeGpx";
 import { formatDogLogCsv } from "./dogLog";
 
 const GPX_MIME_TYPE = "application/gpx+xml";

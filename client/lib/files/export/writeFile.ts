@@ -1,6 +1,6 @@
 import type { FileService, FileWriter } from "@/lib/services/files";
 
-import { FileError } from "../errors";
+import { FileError } from "@/lib/files/errors";
 
 function explainWriteFailure<Result>(operation: () => Result): Result {
   try {

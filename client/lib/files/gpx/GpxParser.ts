@@ -1,6 +1,6 @@
 import { SaxesParser, type SaxesTagPlain } from "saxes";
 
-import { FileError } from "../errors";
+import { FileError } from "@/lib/files/errors";
 import { type ElementRule, type ParseState, ROOT_RULE } from "./elements";
 import { EXTENSION_NAMESPACE, EXTENSION_PREFIX } from "./extension";
 import { assertCountWithinLimit } from "./limits";

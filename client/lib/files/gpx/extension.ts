@@ -3,7 +3,7 @@ import { z } from "zod";
 import { MAX_BLOOD_ML, MAX_TARGET_AGE_H } from "@/lib/domain/limits";
 import { MARKER_KINDS, TRACK_TYPES } from "@/lib/domain/records";
 
-import { FileError } from "../errors";
+import { FileError } from "@/lib/files/errors";
 import { GpxValueError } from "./values";
 
 export const EXTENSION_NAMESPACE = "urn:spoorline:gpx";

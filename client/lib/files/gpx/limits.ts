@@ -1,4 +1,4 @@
-import { FileError } from "../errors";
+import { FileError } from "@/lib/files/errors";
 
 export const MAX_GPX_MEGABYTES = 20;
 export const BYTES_PER_MEGABYTE = 1024 * 1024;

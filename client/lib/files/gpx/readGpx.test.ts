@@ -1,5 +1,5 @@
+import { CancelledError } from "@/lib/files/errors";
 import { createMemoryFile, readGpxText } from "../../../../dev/fixtures/gpx";
-import { CancelledError } from "../errors";
 import { readGpx } from "./readGpx";
 
 const POINT =

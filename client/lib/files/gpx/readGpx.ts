@@ -1,7 +1,7 @@
 import type { FileReader } from "@/lib/services/files";
 
-import { FileError } from "../errors";
-import { passCheckpoint, type TaskOptions } from "../task";
+import { FileError } from "@/lib/files/errors";
+import { passCheckpoint, type TaskOptions } from "@/lib/files/task";
 import { GpxParser } from "./GpxParser";
 import { BYTES_PER_MEGABYTE, MAX_GPX_MEGABYTES } from "./limits";
 import type { GpxDocument } from "./types";

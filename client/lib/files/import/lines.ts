@@ -6,8 +6,8 @@ import { MS_PER_SECOND } from "@/lib/domain/time";
 import { formatCount } from "@/lib/format/labels";
 import { formatDateTime, formatDuration } from "@/lib/format/time";
 
-import { FileError } from "../errors";
-import type { GpxDocument, GpxLine } from "../gpx/types";
+import { FileError } from "@/lib/files/errors";
+import type { GpxDocument, GpxLine } from "@/lib/files/gpx/types";
 import { toFieldText } from "./text";
 
 export function assertHasLines({ lines, waypoints }: GpxDocument): void {

@@ -3,8 +3,8 @@ import { MAX_MARKERS, MAX_NOTES_LENGTH } from "@/lib/domain/limits";
 import { type Marker, MARKER_KINDS, type MarkerKind } from "@/lib/domain/records";
 import { addEndMarker } from "@/lib/recording/layDraft";
 
-import { FileError } from "../errors";
-import type { GpxWaypoint } from "../gpx/types";
+import { FileError } from "@/lib/files/errors";
+import type { GpxWaypoint } from "@/lib/files/gpx/types";
 import { toFieldText } from "./text";
 import { createTrailMatcher } from "./trailMatcher";
 

@@ -13,8 +13,8 @@ import { MS_PER_HOUR, MS_PER_SECOND } from "@/lib/domain/time";
 import { formatDuration } from "@/lib/format/time";
 import { formatDistance, formatNumber } from "@/lib/format/units";
 
-import { FileError } from "../errors";
-import type { GpxLine, GpxPoint } from "../gpx/types";
+import { FileError } from "@/lib/files/errors";
+import type { GpxLine, GpxPoint } from "@/lib/files/gpx/types";
 
 /** GPX has no field for accuracy, so other apps' points count as usable fixes. */
 const ASSUMED_ACCURACY_M = 10;

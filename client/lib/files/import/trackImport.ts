@@ -4,8 +4,8 @@ import { MAX_NOTES_LENGTH, MIN_TRACK_LENGTH_M } from "@/lib/domain/limits";
 import type { Track, Units } from "@/lib/domain/records";
 import { formatDistance } from "@/lib/format/units";
 
-import { FileError } from "../errors";
-import type { GpxLine, GpxWaypoint } from "../gpx/types";
+import { FileError } from "@/lib/files/errors";
+import type { GpxLine, GpxWaypoint } from "@/lib/files/gpx/types";
 import { getLineName } from "./lines";
 import { buildImportedMarkers, type ImportedMarkers } from "./markers";
 import {

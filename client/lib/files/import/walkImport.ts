@@ -6,8 +6,8 @@ import type { Track, Units, Walk } from "@/lib/domain/records";
 import { formatDateTime } from "@/lib/format/time";
 import { formatDistance } from "@/lib/format/units";
 
-import { FileError } from "../errors";
-import type { GpxLine } from "../gpx/types";
+import { FileError } from "@/lib/files/errors";
+import type { GpxLine } from "@/lib/files/gpx/types";
 import { buildRecordedPath, measureImportedPath, restoreExportedPath } from "./paths";
 import { toFieldText } from "./text";
 import type { ImportContext } from "./trackImport";
