@@ -14,6 +14,7 @@ import { FixedTheme, useTheme } from "@/contexts/ThemeContext";
 import { useHiddenCopyState } from "@/hooks/social/useHiddenCopyState";
 import { useUnits } from "@/hooks/useUnits";
 import type { EpochMs } from "@/lib/domain/geometry";
+import { hasGpsFigures } from "@/lib/domain/walkFacts";
 import { TRACK_TYPE_LABELS } from "@/lib/format/labels";
 import { formatAge, formatTimeAgo } from "@/lib/format/time";
 import { formatDistance } from "@/lib/format/units";
@@ -85,8 +86,7 @@ export const PostCard = memo(function PostCard({ post, isOwn, now }: PostCardPro
             <Badge label={TRACK_TYPE_LABELS[post.type]} icon={post.type} />
           </View>
         </View>
-        {/* A walk with no distance had no GPS, which says nothing about the dog. */}
-        <HeldRing heldPct={post.distanceM > 0 ? post.heldPct : null} />
+        <HeldRing heldPct={hasGpsFigures(post) ? post.heldPct : null} />
       </View>
     </Card>
   );
