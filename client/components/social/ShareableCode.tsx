@@ -1,13 +1,10 @@
 import { type ReactElement, useRef } from "react";
 import { StyleSheet, View } from "react-native";
+import { ActionTileRow } from "@/components/ActionTileRow";
 
-import { AppText } from "@/components/AppText";
-import { Card } from "@/components/Card";
-import { Icon, type IconName } from "@/components/icons/Icon";
-import { RADIUS, SPACING } from "@/constants/theme";
+import { SPACING } from "@/constants/theme";
 import { useServices } from "@/contexts/ServicesContext";
 import { useToast } from "@/contexts/ToastContext";
-import type { Action } from "@/hooks/useGuardedAction";
 import { useLayoutSize } from "@/hooks/useLayoutSize";
 import { formatCode } from "@/lib/social/codes";
 
@@ -18,24 +15,7 @@ interface ShareableCodeProps extends CodeCardProps {
   invitation: string;
 }
 
-interface CodeActionProps {
-  label: string;
-  icon: IconName;
-  onPress: Action;
-}
-
 const IMAGE_WIDTH_PX = 1080;
-
-function CodeAction({ label, icon, onPress }: CodeActionProps): ReactElement {
-  return (
-    <Card aria-label={label} onPress={onPress} style={styles.action}>
-      <Icon name={icon} size={22} color="action" />
-      <AppText variant="captionStrong" align="center">
-        {label}
-      </AppText>
-    </Card>
-  );
-}
 
 /** A code's card, with the three ways to pass it on. */
 export function ShareableCode({ invitation, ...card }: ShareableCodeProps): ReactElement {
@@ -59,24 +39,17 @@ export function ShareableCode({ invitation, ...card }: ShareableCodeProps): Reac
   return (
     <View style={styles.column}>
       <CodeCard {...card} ref={cardRef} onLayout={onLayout} />
-      <View style={styles.actions}>
-        <CodeAction label="Send text" icon="send" onPress={() => sharing.shareText(invitation)} />
-        <CodeAction label="Send image" icon="image" onPress={sendImage} />
-        <CodeAction label="Copy code" icon="copy" onPress={copyCode} />
-      </View>
+      <ActionTileRow
+        actions={[
+          { label: "Send text", icon: "send", onPress: () => sharing.shareText(invitation) },
+          { label: "Send image", icon: "image", onPress: sendImage },
+          { label: "Copy code", icon: "copy", onPress: copyCode },
+        ]}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   column: { gap: SPACING.md },
-  actions: { flexDirection: "row", gap: SPACING.sm },
-  action: {
-    flex: 1,
-    alignItems: "center",
-    gap: 6,
-    paddingHorizontal: SPACING.xs,
-    paddingVertical: SPACING.md,
-    borderRadius: RADIUS.md,
-  },
 });

@@ -1,30 +1,19 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { ActionTileRow, type TileAction } from "@/components/ActionTileRow";
 
-import { AppText } from "@/components/AppText";
-import { Card } from "@/components/Card";
-import { Icon, type IconName } from "@/components/icons/Icon";
-import { SPACING } from "@/constants/theme";
 import { useTrackActions } from "@/hooks/tracks/useTrackActions";
-import type { Action } from "@/hooks/useGuardedAction";
 import type { TrackSummary } from "@/lib/domain/records";
 
 interface TrackShortcutsProps {
   track: TrackSummary;
 }
 
-interface Shortcut {
-  label: string;
-  icon: IconName;
-  onPress: Action;
-}
-
 export function TrackShortcuts({ track }: TrackShortcutsProps): ReactElement {
   const navigation = useNavigation();
   const { hideTrack, confirmShowTrack } = useTrackActions(track);
   const params = { trackId: track.id };
-  const shortcuts: Shortcut[] = [
+  const shortcuts: TileAction[] = [
     {
       label: "Find the start",
       icon: "compass",
@@ -39,27 +28,5 @@ export function TrackShortcuts({ track }: TrackShortcutsProps): ReactElement {
       onPress: () => navigation.navigate("ShareTrack", params),
     },
   ];
-  return (
-    <View style={styles.row}>
-      {shortcuts.map(({ label, icon, onPress }, index) => (
-        <Card key={index} onPress={onPress} style={styles.shortcut}>
-          <Icon name={icon} size={22} color="action" />
-          <AppText variant="captionStrong" align="center">
-            {label}
-          </AppText>
-        </Card>
-      ))}
-    </View>
-  );
+  return <ActionTileRow actions={shortcuts} />;
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: "row", gap: SPACING.sm },
-  shortcut: {
-    flex: 1,
-    alignItems: "center",
-    gap: SPACING.xs,
-    padding: SPACING.xs,
-    paddingVertical: SPACING.md,
-  },
-});
