@@ -3,15 +3,13 @@ import type { ReactElement } from "react";
 import { DistanceStepper } from "@/components/DistanceStepper";
 import { Field } from "@/components/Field";
 import { SegmentedControl } from "@/components/SegmentedControl";
-import { MAX_LINE_LENGTH_M } from "@/lib/domain/limits";
+import { DEFAULT_LINE_LENGTH_M, MAX_LINE_LENGTH_M, MIN_LINE_LENGTH_M } from "@/lib/domain/limits";
 
 interface RecordedByFieldProps {
   /** How far behind the dog the receiver was; 0 for a collar. */
   lineLengthM: number;
   onChange: (lineLengthM: number) => void;
 }
-
-const INITIAL_LINE_LENGTH_M = 8;
 
 const OPTIONS = [
   { value: false, label: "Dog's collar" },
@@ -26,13 +24,13 @@ export function RecordedByField({ lineLengthM, onChange }: RecordedByFieldProps)
         label="Recorded by"
         options={OPTIONS}
         value={isByHandler}
-        onChange={(hasLine) => onChange(hasLine ? lineLengthM || INITIAL_LINE_LENGTH_M : 0)}
+        onChange={(hasLine) => onChange(hasLine ? lineLengthM || DEFAULT_LINE_LENGTH_M : 0)}
       />
       {isByHandler && (
         <DistanceStepper
           label="Line length"
           valueM={lineLengthM}
-          minM={1}
+          minM={MIN_LINE_LENGTH_M}
           maxM={MAX_LINE_LENGTH_M}
           step={1}
           describe={(distance) => `${distance} behind the dog`}

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 
 import { Button } from "@/components/Button";
 import { Notice } from "@/components/Notice";
@@ -8,19 +8,11 @@ import { DogChoice } from "@/components/recording/DogChoice";
 import { RelaidField } from "@/components/recording/RelaidField";
 import { Screen } from "@/components/Screen";
 import { useServices } from "@/contexts/ServicesContext";
-import { useUser } from "@/contexts/SessionContext";
 import { useLocalMutation } from "@/hooks/data/useLocalMutation";
 import { useLocalQuery } from "@/hooks/data/useLocalQuery";
-import { UserFacingError } from "@/lib/errors";
+import { useWalkChoices } from "@/hooks/recording/useWalkChoices";
 import { createImportedWalk, type WalkDraft } from "@/lib/files/import/walkImport";
-import {
-  getWalkSetupErrors,
-  resolveChoices,
-  shouldAskIfRelaid,
-  toWalkSettings,
-  type WalkChoices,
-  type WalkSetupRecords,
-} from "@/lib/recording/walkSetup";
+import { shouldAskIfRelaid, type WalkSetupRecords } from "@/lib/recording/walkSetup";
 import { findOverlappingWalk } from "@/lib/storage/fileQueries";
 import { createWalk } from "@/lib/storage/walks";
 
@@ -44,13 +36,9 @@ export function WalkImportForm({
   const navigation = useNavigation();
   const { clock, createId } = useServices();
   // Walk setup's rules apply as they would have at the walk's start.
-  const context = { ...records, user: useUser(), now: draft.start };
-  const [changes, setChanges] = useState<Partial<WalkChoices>>({ lineLengthM: 0 });
-  const [hasTriedSave, setHasTriedSave] = useState(false);
-  const choices = resolveChoices(context, changes);
-  const errors = getWalkSetupErrors(choices, track);
-  const shownErrors = hasTriedSave ? errors : {};
-  const change = (fields: Partial<WalkChoices>): void => setChanges({ ...changes, ...fields });
+  const { choices, errors, updateChoices, submitChoices } = useWalkChoices(records, draft.start, {
+    lineLengthM: 0,
+  });
   const save = useLocalMutation(createWalk);
   const { data: duplicate } = useLocalQuery(
     ["overlappingWalk", track.id, draft.start],
@@ -58,10 +46,7 @@ export function WalkImportForm({
   );
 
   function saveWalk(): void {
-    setHasTriedSave(true);
-    const firstError = Object.values(errors).at(0);
-    if (firstError) throw new UserFacingError(firstError);
-    const settings = toWalkSettings(choices, context);
+    const settings = submitChoices();
     const walk = createImportedWalk(draft, track, settings, { now: clock.now(), createId });
     save.mutate(walk, { onSuccess: () => onImported({ walkId: walk.id }) });
   }
@@ -93,24 +78,24 @@ export function WalkImportForm({
       <DogChoice
         dogs={dogs}
         dogId={choices.dogId}
-        error={shownErrors.dog}
-        onChange={(dogId) => change({ dogId })}
+        error={errors.dog}
+        onChange={(dogId) => updateChoices({ dogId })}
       />
       <RecordedByField
         lineLengthM={choices.lineLengthM ?? 0}
-        onChange={(lineLengthM) => change({ lineLengthM })}
+        onChange={(lineLengthM) => updateChoices({ lineLengthM })}
       />
       <CorridorField
         corridorM={choices.corridorM}
-        onChange={(corridorM) => change({ corridorM })}
+        onChange={(corridorM) => updateChoices({ corridorM })}
       />
       {shouldAskIfRelaid(track, draft.start) && (
         <RelaidField
           laidStart={track.laidStart}
           value={choices}
           maximum={draft.start}
-          error={shownErrors.relaid}
-          onChange={change}
+          error={errors.relaid}
+          onChange={updateChoices}
         />
       )}
     </Screen>

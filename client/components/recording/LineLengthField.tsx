@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { DistanceStepper } from "@/components/DistanceStepper";
 import { Field } from "@/components/Field";
 import { SegmentedControl } from "@/components/SegmentedControl";
-import { MAX_LINE_LENGTH_M } from "@/lib/domain/limits";
+import { DEFAULT_LINE_LENGTH_M, MAX_LINE_LENGTH_M, MIN_LINE_LENGTH_M } from "@/lib/domain/limits";
 
 interface LineLengthFieldProps {
   /** 0 means that the phone is with the dog; null means not answered. */
@@ -11,9 +11,6 @@ interface LineLengthFieldProps {
   error?: string;
   onChange: (lineLengthM: number) => void;
 }
-
-const MIN_LINE_LENGTH_M = 1;
-const TYPICAL_LINE_LENGTH_M = 8;
 
 const OPTIONS = [
   { value: true, label: "On a line" },
@@ -36,7 +33,7 @@ export function LineLengthField({
         label="How does the dog work?"
         options={OPTIONS}
         value={isOnLine}
-        onChange={(hasLine) => onChange(hasLine ? lineLengthM || TYPICAL_LINE_LENGTH_M : 0)}
+        onChange={(hasLine) => onChange(hasLine ? lineLengthM || DEFAULT_LINE_LENGTH_M : 0)}
       />
       {lineLengthM ? (
         <DistanceStepper

@@ -15,7 +15,9 @@ export const MAX_NOTES_LENGTH = 4000;
 
 export const MAX_BLOOD_ML = 1000;
 export const MAX_TARGET_AGE_H = 168;
+export const MIN_LINE_LENGTH_M = 1;
 export const MAX_LINE_LENGTH_M = 20;
+export const DEFAULT_LINE_LENGTH_M = 8;
 export const MIN_CORRIDOR_M = 5;
 export const MAX_CORRIDOR_M = 50;
 export const DEFAULT_CORRIDOR_M = 15;

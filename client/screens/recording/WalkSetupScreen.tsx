@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 
 import { RecordLoader } from "@/components/RecordLoader";
 import { CorridorField } from "@/components/recording/CorridorField";
@@ -10,21 +10,12 @@ import { SetupScreen } from "@/components/recording/SetupScreen";
 import { WalkOptions } from "@/components/recording/WalkOptions";
 import { WalkTrackCard } from "@/components/recording/WalkTrackCard";
 import { useServices } from "@/contexts/ServicesContext";
-import { useUser } from "@/contexts/SessionContext";
 import { useLocalQuery } from "@/hooks/data/useLocalQuery";
 import { useRecorder } from "@/hooks/recording/useRecorder";
+import { useWalkChoices } from "@/hooks/recording/useWalkChoices";
 import { useNow } from "@/hooks/useNow";
 import { MS_PER_MINUTE } from "@/lib/domain/time";
-import { UserFacingError } from "@/lib/errors";
-import {
-  getWalkSetupErrors,
-  loadWalkSetup,
-  resolveChoices,
-  shouldAskIfRelaid,
-  toWalkSettings,
-  type WalkChoices,
-  type WalkSetupRecords,
-} from "@/lib/recording/walkSetup";
+import { loadWalkSetup, shouldAskIfRelaid, type WalkSetupRecords } from "@/lib/recording/walkSetup";
 import type { ScreenProps } from "@/navigation/types";
 
 const TITLE = "New walk";
@@ -34,22 +25,14 @@ function WalkSetupForm({ records }: { records: WalkSetupRecords }): ReactElement
   const { notifications } = useServices();
   const recorder = useRecorder();
   const now = useNow(MS_PER_MINUTE);
-  const context = { ...records, user: useUser(), now };
-  const [changes, setChanges] = useState<Partial<WalkChoices>>({});
-  const [hasTriedStart, setHasTriedStart] = useState(false);
-  const choices = resolveChoices(context, changes);
-  const errors = getWalkSetupErrors(choices, track);
-  const shownErrors = hasTriedStart ? errors : {};
-  const change = (fields: Partial<WalkChoices>): void => setChanges({ ...changes, ...fields });
+  const { choices, errors, updateChoices, submitChoices } = useWalkChoices(records, now);
 
   async function startWalk(requireAccess: () => Promise<void>): Promise<void> {
-    setHasTriedStart(true);
-    const firstError = Object.values(errors).at(0);
-    if (firstError) throw new UserFacingError(firstError);
+    const settings = submitChoices();
     await requireAccess();
     // For Android's recording notification, and for alerts while the screen is off.
     await notifications.requestAccess();
-    await recorder.start(toWalkSettings(choices, context));
+    await recorder.start(settings);
   }
 
   const isOld = shouldAskIfRelaid(track, now);
@@ -58,8 +41,8 @@ function WalkSetupForm({ records }: { records: WalkSetupRecords }): ReactElement
       laidStart={track.laidStart}
       value={choices}
       maximum={now}
-      error={shownErrors.relaid}
-      onChange={change}
+      error={errors.relaid}
+      onChange={updateChoices}
     />
   );
   return (
@@ -68,22 +51,22 @@ function WalkSetupForm({ records }: { records: WalkSetupRecords }): ReactElement
       <DogChoice
         dogs={dogs}
         dogId={choices.dogId}
-        error={shownErrors.dog}
-        onChange={(dogId) => change({ dogId, lineLengthM: null })}
+        error={errors.dog}
+        onChange={(dogId) => updateChoices({ dogId, lineLengthM: null })}
       />
       {choices.dogId && (
         <LineLengthField
           lineLengthM={choices.lineLengthM}
-          error={shownErrors.line}
-          onChange={(lineLengthM) => change({ lineLengthM })}
+          error={errors.line}
+          onChange={(lineLengthM) => updateChoices({ lineLengthM })}
         />
       )}
       {isOld && relaidField}
       <CorridorField
         corridorM={choices.corridorM}
-        onChange={(corridorM) => change({ corridorM })}
+        onChange={(corridorM) => updateChoices({ corridorM })}
       />
-      <WalkOptions track={track} choices={choices} onChange={change} />
+      <WalkOptions track={track} choices={choices} onChange={updateChoices} />
       {!isOld && relaidField}
     </SetupScreen>
   );
