@@ -11,7 +11,7 @@ import { WalkCard } from "@/components/WalkCard";
 import { SPACING } from "@/constants/theme";
 import { useDogs, useWalks } from "@/hooks/data/records";
 import type { WalkRecords } from "@/hooks/result/useWalkRecords";
-import { useBottomInset } from "@/hooks/useBottomInset";
+import { useListContentStyle } from "@/hooks/useListContentStyle";
 import { formatDate } from "@/lib/format/time";
 import type { WalkFilter } from "@/lib/storage/walkLists";
 
@@ -56,7 +56,7 @@ function FilterChips({ trackId, filter, onChange }: FilterChipsProps): ReactElem
 }
 
 export function WalkPicker({ first, onSelect }: WalkPickerProps): ReactElement {
-  const paddingBottom = useBottomInset() + SPACING.xxl;
+  const contentStyle = useListContentStyle();
   const [filter, setFilter] = useState<WalkFilter>({});
   const walks = useWalks(filter);
   const otherWalks = walks.data?.filter((walk) => walk.id !== first.walk.id);
@@ -87,7 +87,7 @@ export function WalkPicker({ first, onSelect }: WalkPickerProps): ReactElement {
       data={otherWalks}
       keyExtractor={(walk) => walk.id}
       onEndReached={walks.loadMore}
-      contentContainerStyle={[styles.list, { paddingBottom }]}
+      contentContainerStyle={contentStyle}
       ListHeaderComponent={
         isOnlyWalk ? null : (
           <View style={styles.header}>
@@ -112,6 +112,5 @@ export function WalkPicker({ first, onSelect }: WalkPickerProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  list: { flexGrow: 1, gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
   header: { gap: SPACING.md },
 });

@@ -7,7 +7,7 @@ import { Card } from "@/components/Card";
 import { Icon } from "@/components/icons/Icon";
 import { MapThumbnail } from "@/components/map/MapThumbnail";
 import { RADIUS, SPACING } from "@/constants/theme";
-import { useBottomInset } from "@/hooks/useBottomInset";
+import { useListContentStyle } from "@/hooks/useListContentStyle";
 import type { GpxLine } from "@/lib/files/gpx/types";
 import { describeLine, getLineName, sampleLineOutline } from "@/lib/files/import/lines";
 import { formatCount } from "@/lib/format/labels";
@@ -45,12 +45,12 @@ function LineCard({ line, position, isImported, onPress }: LineCardProps): React
 }
 
 export function LineList({ lines, importedLines, onSelect }: LineListProps): ReactElement {
-  const paddingBottom = useBottomInset() + SPACING.xxl;
+  const contentStyle = useListContentStyle();
   return (
     <FlatList
       data={lines}
       extraData={importedLines}
-      contentContainerStyle={[styles.list, { paddingBottom }]}
+      contentContainerStyle={contentStyle}
       ListHeaderComponent={
         <AppText color="textSecondary">
           This file holds {formatCount(lines.length, "track")}. Choose the one to import.
@@ -69,7 +69,6 @@ export function LineList({ lines, importedLines, onSelect }: LineListProps): Rea
 }
 
 const styles = StyleSheet.create({
-  list: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
   card: { flexDirection: "row", alignItems: "center", padding: SPACING.md },
   map: { width: 72, height: 72, borderRadius: RADIUS.input },
   text: { flex: 1, gap: SPACING.xs },

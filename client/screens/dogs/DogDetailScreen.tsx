@@ -13,14 +13,14 @@ import { SkeletonList } from "@/components/Skeleton";
 import { WalkCard } from "@/components/WalkCard";
 import { SPACING } from "@/constants/theme";
 import { useDog, useWalks } from "@/hooks/data/records";
-import { useBottomInset } from "@/hooks/useBottomInset";
+import { useListContentStyle } from "@/hooks/useListContentStyle";
 import type { Dog } from "@/lib/domain/records";
 import { DEFAULT_PAGE_SIZE } from "@/lib/storage/paging";
 import type { ScreenProps } from "@/navigation/types";
 
 function DogDetail({ dog }: { dog: Dog }): ReactElement {
   const navigation = useNavigation();
-  const paddingBottom = useBottomInset() + SPACING.xxl;
+  const contentStyle = useListContentStyle();
   const walks = useWalks({ dogId: dog.id });
   const newestWalk = walks.data?.at(0);
   const hasWalks = newestWalk !== undefined;
@@ -70,7 +70,7 @@ function DogDetail({ dog }: { dog: Dog }): ReactElement {
           </View>
         }
         ListEmptyComponent={renderEmptyHistory()}
-        contentContainerStyle={[styles.content, { paddingBottom }]}
+        contentContainerStyle={contentStyle}
       />
     </Screen>
   );
@@ -85,6 +85,5 @@ export function DogDetailScreen({ route }: ScreenProps<"DogDetail">): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
   header: { gap: SPACING.xl },
 });
