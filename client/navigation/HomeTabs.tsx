@@ -7,7 +7,7 @@ import { useIncomingRequestCount } from "@/hooks/social/useFriendships";
 import { useSocialEvents } from "@/hooks/social/useSocialEvents";
 import { useReminders } from "@/hooks/tracks/useReminders";
 import { TabBarInsetContext } from "@/hooks/useBottomInset";
-import { useRecordingNavigation } from "@/hooks/useRecordingNavigation";
+import { useRecordingNavigation } from "@/hooks/recording/useRecordingNavigation";
 import { DogsScreen } from "@/screens/dogs/DogsScreen";
 import { FeedScreen } from "@/screens/feed/FeedScreen";
 import { FriendsScreen } from "@/screens/friends/FriendsScreen";

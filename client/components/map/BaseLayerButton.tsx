@@ -3,8 +3,8 @@ import { type ReactElement, useState } from "react";
 import { ActionSheet } from "@/components/ActionSheet";
 import { IconButton } from "@/components/IconButton";
 import type { IconName } from "@/components/icons/Icon";
+import { useBaseLayer } from "@/hooks/map/useBaseLayer";
 import type { BaseLayer } from "./types";
-import { useBaseLayer } from "./useBaseLayer";
 
 const OPTIONS: { value: BaseLayer; title: string; subtitle: string; icon: IconName }[] = [
   { value: "standard", title: "Standard", subtitle: "Roads, paths and water", icon: "map" },

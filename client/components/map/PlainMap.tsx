@@ -16,7 +16,7 @@ import { getPinScale } from "./pinLayout";
 import { PlainMapCanvas } from "./PlainMapCanvas";
 import { PinAnchor, PlainMapPins } from "./PlainMapPins";
 import type { MapCamera, MapViewProps } from "./types";
-import { useMapGesture } from "./useMapGesture";
+import { useMapGesture } from "@/hooks/map/useMapGesture";
 import { getCameraViewport, toScreenPoint } from "./viewport";
 
 interface MeasuredMapProps extends MapViewProps {

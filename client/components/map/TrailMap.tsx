@@ -13,7 +13,7 @@ import { fitLayers } from "./layers";
 import { type LegendItem, MapLegend } from "./MapLegend";
 import { PlainMap } from "./PlainMap";
 import type { MapCamera, MapInsets, MapViewProps } from "./types";
-import { useBaseLayer } from "./useBaseLayer";
+import { useBaseLayer } from "@/hooks/map/useBaseLayer";
 import { WindChip } from "./WindChip";
 
 interface TrailMapProps extends Pick<MapViewProps, "layers" | "position" | "summary"> {

@@ -4,7 +4,7 @@ import { useEffect } from "react";
 import { useServices } from "@/contexts/ServicesContext";
 import { getRecordingRouteName, replaceRecordingRoutes } from "@/navigation/recordingRoutes";
 
-import { useRecorder } from "./recording/useRecorder";
+import { useRecorder } from "./useRecorder";
 
 /**
  * Opens the screen that follows from the recorder's state, at start-up and after each change:

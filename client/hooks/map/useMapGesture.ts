@@ -1,8 +1,8 @@
 import { useState } from "react";
 import { type ComposedGesture, Gesture } from "react-native-gesture-handler";
 
-import type { MapViewProps } from "./types";
-import { panViewport, type Viewport, zoomViewport } from "./viewport";
+import type { MapViewProps } from "@/components/map/types";
+import { panViewport, type Viewport, zoomViewport } from "@/components/map/viewport";
 
 interface MapGesture {
   gesture: ComposedGesture;

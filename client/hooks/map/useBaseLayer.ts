@@ -3,7 +3,7 @@ import { z } from "zod";
 
 import { useServices } from "@/contexts/ServicesContext";
 
-import type { BaseLayer } from "./types";
+import type { BaseLayer } from "@/components/map/types";
 
 interface BaseLayerSetting {
   /** Null until the stored choice has been read. */
