@@ -1,13 +1,11 @@
 import { MS_PER_DAY } from "@/lib/domain/time";
 
-import { buildDog, buildTrack, buildWalk, DEFAULT_STEPS } from "../dev/fixtures/records";
-import { createStray } from "../dev/fixtures/routes";
+import { buildDog, buildTrack, buildWalk, STRAY_STEPS } from "../dev/fixtures/records";
 import { expect, test } from "./harness/fixtures";
 import { chooseNewestWalkAction } from "./steps/files";
 
 const LAID_START = Date.now() - 2 * MS_PER_DAY;
 const LAST_SEASON = LAID_START - 365 * MS_PER_DAY;
-const STRAY_STEPS = [...createStray([0, 30], [-30, 50], [0, 70]), ...DEFAULT_STEPS];
 
 test("two dogs' walks of one trail share a map and stand side by side", async ({ openPhone }) => {
   const dogs = [buildDog(), buildDog({ name: "Rex" })];

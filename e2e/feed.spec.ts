@@ -3,7 +3,7 @@ import { MS_PER_DAY } from "@/lib/domain/time";
 import { buildDog, buildTrack, buildWalk } from "../dev/fixtures/records";
 import { makeFriends } from "./harness/accounts";
 import { expect, test } from "./harness/fixtures";
-import type { Phone, PhoneOptions } from "./harness/phone";
+import type { OpenPhone, Phone } from "./harness/phone";
 import { closeWalk, expectResultScreen } from "./steps/result";
 import {
   getPostCard,
@@ -21,10 +21,7 @@ function buildWalkRecords(state: "review" | "closed") {
 }
 
 /** Opens the phone of a friend with one posted walk, and shows the post on `phone`'s feed. */
-async function followPostedWalk(
-  phone: Phone,
-  openPhone: (options: PhoneOptions) => Promise<Phone>,
-) {
+async function followPostedWalk(phone: Phone, openPhone: OpenPhone) {
   const records = buildWalkRecords("closed");
   const [track] = records.tracks;
   const author = await openPhone({ displayName: "Ola", records });

@@ -4,8 +4,8 @@ import { MS_PER_DAY, MS_PER_HOUR } from "@/lib/domain/time";
 import { formatTrackGpx } from "@/lib/files/gpx/writeGpx";
 
 import { formatThirdPartyGpx } from "../dev/fixtures/gpx";
-import { buildDog, buildTrack, buildWalk, DEFAULT_STEPS } from "../dev/fixtures/records";
-import { createRoute, createStray, toCoordinate } from "../dev/fixtures/routes";
+import { buildLog, buildTrack, DEFAULT_STEPS, STRAY_STEPS } from "../dev/fixtures/records";
+import { createRoute, toCoordinate } from "../dev/fixtures/routes";
 import { callApi } from "./harness/accounts";
 import { expect, test } from "./harness/fixtures";
 import type { Phone } from "./harness/phone";
@@ -21,12 +21,6 @@ import { chooseTrackAction, openTrack } from "./steps/tracks";
 
 const LAID_START = Math.floor((Date.now() - 2 * MS_PER_DAY) / 1000) * 1000;
 const WALK_START = LAID_START + 20 * MS_PER_HOUR;
-const STRAY_STEPS = [...createStray([0, 30], [-30, 50], [0, 70]), ...DEFAULT_STEPS];
-
-function buildLog() {
-  const [dog, track] = [buildDog(), buildTrack({ laidStart: LAID_START })];
-  return { dogs: [dog], tracks: [track], walks: [buildWalk(track, dog)] };
-}
 
 function formatCollarFile(options = {}) {
   return formatThirdPartyGpx({
@@ -105,7 +99,7 @@ test("sending a hidden trail asks first, and Cancel sends nothing", async ({ ope
 });
 
 test("a collar's file is scored as a walk of its trail", async ({ openPhone }) => {
-  const phone = await openPhone({ records: { ...buildLog(), walks: [] } });
+  const phone = await openPhone({ records: { ...buildLog({ laidStart: LAID_START }), walks: [] } });
   const { page } = phone;
   await importWalk(phone, formatCollarFile());
   await page.getByRole("button", { name: "Score walk" }).click();
@@ -120,7 +114,7 @@ test("a collar's file is scored as a walk of its trail", async ({ openPhone }) =
 });
 
 test("a collar's file picked on the Tracks tab finds its trail", async ({ openPhone }) => {
-  const phone = await openPhone({ records: { ...buildLog(), walks: [] } });
+  const phone = await openPhone({ records: { ...buildLog({ laidStart: LAID_START }), walks: [] } });
   await importFile(phone, formatCollarFile());
   await phone.page.getByRole("radio", { name: "A dog's walk" }).click();
   await expect(phone.page.getByRole("radio", { name: /Spruce ridge/ })).toBeChecked();
@@ -129,13 +123,13 @@ test("a collar's file picked on the Tracks tab finds its trail", async ({ openPh
 });
 
 test("a recording from elsewhere is refused as a walk", async ({ openPhone }) => {
-  const phone = await openPhone({ records: buildLog() });
+  const phone = await openPhone({ records: buildLog({ laidStart: LAID_START }) });
   await importWalk(phone, formatCollarFile({ origin: { lat: 61, lon: 11 } }));
   await expect(phone.page.getByText(/never comes within 50\sm of the trail/)).toBeVisible();
 });
 
 test("a walk that is in the log is noticed", async ({ openPhone }) => {
-  const phone = await openPhone({ records: buildLog() });
+  const phone = await openPhone({ records: buildLog({ laidStart: LAID_START }) });
   await importWalk(phone, formatCollarFile());
   await expect(phone.page.getByText("You already have this walk")).toBeVisible();
 });
@@ -213,14 +207,14 @@ test("reading a 20 MB file can be cancelled", async ({ phone }) => {
 });
 
 test("a walk is exported as GPX", async ({ openPhone }) => {
-  const phone = await openPhone({ records: buildLog() });
+  const phone = await openPhone({ records: buildLog({ laidStart: LAID_START }) });
   await chooseNewestWalkAction(phone.page, "Spruce ridge", "Export as GPX");
   const { uri } = await waitForSharedFile(phone);
   expect(await phone.device.readTextFile(uri)).toContain("<name>Bella on Spruce ridge</name>");
 });
 
 test("a dog's log is exported as CSV", async ({ openPhone }) => {
-  const phone = await openPhone({ records: buildLog() });
+  const phone = await openPhone({ records: buildLog({ laidStart: LAID_START }) });
   await openDog(phone.page, "Bella");
   await phone.page.getByRole("button", { name: "Export log as CSV" }).click();
   const { uri } = await waitForSharedFile(phone);
@@ -228,7 +222,10 @@ test("a dog's log is exported as CSV", async ({ openPhone }) => {
 });
 
 test("all data is exported as one archive with the network off", async ({ openPhone }) => {
-  const phone = await openPhone({ records: buildLog(), device: { isOffline: true } });
+  const phone = await openPhone({
+    records: buildLog({ laidStart: LAID_START }),
+    device: { isOffline: true },
+  });
   await openDataExport(phone.page);
   await phone.page.getByRole("button", { name: "Create archive" }).click();
   await phone.page.getByRole("button", { name: "Save or send" }).click();

@@ -1,6 +1,7 @@
 import { buildDog, buildTrack, buildWalk } from "../dev/fixtures/records";
 import { callApi, createAccount, makeFriends } from "./harness/accounts";
 import { expect, test } from "./harness/fixtures";
+import { waitForSharedFile } from "./steps/files";
 import {
   decodeQrImage,
   getFriendRow,
@@ -91,8 +92,7 @@ test("the image of my code holds a QR code that can be read", async ({ phone }) 
 
   await pressButton(page, "Send image");
 
-  await expect.poll(async () => (await device.getState()).sharedFiles).toHaveLength(1);
-  const [{ uri }] = (await device.getState()).sharedFiles;
+  const { uri } = await waitForSharedFile(phone);
   expect(await decodeQrImage(page, await device.readFile(uri))).toBe(
     `spoorline://friend/${account.user.friendCode}`,
   );

@@ -6,7 +6,7 @@ import { MS_PER_DAY } from "@/lib/domain/time";
 import { buildDog, buildTrack, buildWalk, DEFAULT_STEPS } from "../dev/fixtures/records";
 import { createStray, type RouteStep } from "../dev/fixtures/routes";
 import { expect, test } from "./harness/fixtures";
-import type { Phone, PhoneOptions } from "./harness/phone";
+import type { OpenPhone, Phone } from "./harness/phone";
 import {
   chooseWalkAction,
   closeWalk,
@@ -23,7 +23,7 @@ const STRAY_STEPS = [...createStray([0, 20], [-30, 50], [0, 80]), ...DEFAULT_STE
 const BACK_TO_CAR_STEPS: RouteStep[] = [...STRAY_STEPS, { to: [200, -40] }];
 
 async function openReview(
-  openPhone: (options: PhoneOptions) => Promise<Phone>,
+  openPhone: OpenPhone,
   walkFields: Partial<Walk> & { steps?: RouteStep[] } = {},
 ) {
   const dog = buildDog();

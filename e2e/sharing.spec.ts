@@ -4,7 +4,8 @@ import { buildDog, buildTrack, buildWalk } from "../dev/fixtures/records";
 import { createRoute } from "../dev/fixtures/routes";
 import { callApi, makeFriends } from "./harness/accounts";
 import { expect, test } from "./harness/fixtures";
-import type { Phone, PhoneOptions } from "./harness/phone";
+import type { OpenPhone } from "./harness/phone";
+import { waitForSharedFile } from "./steps/files";
 import { startWalk, stopWalk, walkTrail } from "./steps/recording";
 import { readFigure } from "./steps/result";
 import {
@@ -33,7 +34,7 @@ function buildLaidTrack() {
   });
 }
 
-async function openLayerPhone(openPhone: (options: PhoneOptions) => Promise<Phone>) {
+async function openLayerPhone(openPhone: OpenPhone) {
   const track = buildLaidTrack();
   const layer = await openPhone({ displayName: "Ola", records: { tracks: [track] } });
   await openTrack(layer.page, track.name);
@@ -176,7 +177,7 @@ test("a trail laid offline is offered as a file, and as a code once online", asy
 
   await pressButton(layer.page, "Send as file");
   await pressButton(layer.page, "Send blind");
-  await expect.poll(async () => (await layer.device.getState()).sharedFiles).toHaveLength(1);
+  await waitForSharedFile(layer);
 
   await layer.device.configure({ isOffline: false });
   await pressButton(layer.page, "Create code");

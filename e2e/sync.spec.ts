@@ -1,3 +1,4 @@
+import { MS_PER_HOUR } from "@/lib/domain/time";
 import { buildDog, buildTrack } from "../dev/fixtures/records";
 import { readSignInCode } from "./harness/accounts";
 import { expect, test } from "./harness/fixtures";
@@ -36,7 +37,7 @@ test("a day offline reaches a second device after reconnecting", async ({ openPh
   await first.page.getByRole("tab", { name: "Tracks" }).click();
   await layTrail(first, { name: "No signal" });
   await expect(first.page.getByText("Saved on this phone")).toBeVisible();
-  await first.device.advanceClock(20 * 3_600_000);
+  await first.device.advanceClock(20 * MS_PER_HOUR);
   await walkTrail(first);
   await closeWalk(first.page, { notes: "Worked it in the rain" });
   await first.restart();

@@ -1,8 +1,7 @@
+import { MS_PER_HOUR } from "@/lib/domain/time";
 import { buildDog, buildTrack, buildWalk } from "../dev/fixtures/records";
 import { expect, test } from "./harness/fixtures";
 import { chooseTrackAction, openTrack } from "./steps/tracks";
-
-const HOUR_MS = 3_600_000;
 
 test("acceptance 1: a fresh account shows the empty Tracks tab", async ({ phone }) => {
   await expect(phone.page.getByText("No trails yet")).toBeVisible();
@@ -80,7 +79,7 @@ test("a hidden trail shows its markers and notes only after a confirmation", asy
 
 test.describe("a trail with a target age", () => {
   function buildAgeingTrack() {
-    return buildTrack({ name: "Ridge", laidStart: Date.now() - 15 * HOUR_MS, targetAgeH: 20 });
+    return buildTrack({ name: "Ridge", laidStart: Date.now() - 15 * MS_PER_HOUR, targetAgeH: 20 });
   }
 
   test("counts down on its card", async ({ openPhone }) => {
@@ -92,7 +91,7 @@ test.describe("a trail with a target age", () => {
     const track = buildAgeingTrack();
     const { page, device } = await openPhone({ records: { tracks: [track] } });
     const listReminders = async () => (await device.getState()).scheduledNotifications;
-    await expect.poll(listReminders).toMatchObject([{ t: track.laidStart + 20 * HOUR_MS }]);
+    await expect.poll(listReminders).toMatchObject([{ t: track.laidStart + 20 * MS_PER_HOUR }]);
     await openTrack(page, "Ridge");
     await chooseTrackAction(page, "Delete");
     await page.getByRole("button", { name: "Delete trail" }).click();

@@ -1,4 +1,4 @@
-import { buildDog, buildTrack, buildWalk } from "../dev/fixtures/records";
+import { buildLog } from "../dev/fixtures/records";
 import { expect, test } from "./harness/fixtures";
 import { chooseNewestWalkAction, waitForSharedFile } from "./steps/files";
 
@@ -6,10 +6,9 @@ const PNG_WIDTH_OFFSET = 16;
 const PNG_HEIGHT_OFFSET = 20;
 
 test("a walk is shared as a 1080 × 1350 image with the network off", async ({ openPhone }) => {
-  const [dog, track] = [buildDog(), buildTrack()];
-  const records = { dogs: [dog], tracks: [track], walks: [buildWalk(track, dog)] };
+  const records = buildLog();
   const phone = await openPhone({ records, device: { isOffline: true } });
-  await chooseNewestWalkAction(phone.page, track.name, "Share image");
+  await chooseNewestWalkAction(phone.page, records.tracks[0].name, "Share image");
   await phone.page.getByRole("button", { name: "Share", exact: true }).click();
 
   const { uri, mimeType } = await waitForSharedFile(phone);

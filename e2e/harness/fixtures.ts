@@ -3,7 +3,7 @@ import path from "node:path";
 import { test as base, expect, type BrowserContext } from "@playwright/test";
 
 import { expectAccessibleInBothSchemes } from "./accessibility";
-import { launchPhone, type Phone, type PhoneOptions } from "./phone";
+import { launchPhone, type OpenPhone, type Phone } from "./phone";
 import { writeScreenshots } from "./screenshots";
 
 export interface HarnessOptions {
@@ -12,7 +12,7 @@ export interface HarnessOptions {
 
 interface HarnessFixtures {
   /** Starts the app on another phone, with its own storage. */
-  openPhone: (options?: PhoneOptions) => Promise<Phone>;
+  openPhone: OpenPhone;
   /** A phone that is signed in to a new account. */
   phone: Phone;
   /** Checks the current screen's accessibility and, under `npm run screenshots`, pictures it. */

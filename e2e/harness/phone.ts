@@ -22,6 +22,8 @@ export interface PhoneOptions {
   records?: Partial<RecordSet>;
 }
 
+export type OpenPhone = (options?: PhoneOptions) => Promise<Phone>;
+
 const LAUNCH_TIMEOUT_MS = 100_000;
 
 export class Phone {

@@ -2,14 +2,14 @@ import { MS_PER_DAY, MS_PER_HOUR } from "@/lib/domain/time";
 import { formatTrackGpx } from "@/lib/files/gpx/writeGpx";
 
 import { formatThirdPartyGpx } from "../../dev/fixtures/gpx";
-import { buildDog, buildTrack, buildWalk, DEFAULT_STEPS } from "../../dev/fixtures/records";
-import { createRoute, createStray, toCoordinate } from "../../dev/fixtures/routes";
+import { buildDog, buildTrack, buildWalk, STRAY_STEPS } from "../../dev/fixtures/records";
+import { createRoute, toCoordinate } from "../../dev/fixtures/routes";
 import { expect, test } from "../harness/fixtures";
 import { importFile, openDataExport } from "../steps/files";
 import { chooseTrackAction, openTrack } from "../steps/tracks";
 
 const LAID_START = Date.now() - 2 * MS_PER_DAY;
-const COLLAR_POINTS = createRoute([...createStray([0, 30], [-30, 50], [0, 70]), ...DEFAULT_STEPS], {
+const COLLAR_POINTS = createRoute(STRAY_STEPS, {
   start: LAID_START + 20 * MS_PER_HOUR,
   noiseM: 3,
 });

@@ -1,4 +1,4 @@
-import { buildDog, buildTrack, buildWalk } from "../../dev/fixtures/records";
+import { buildLog } from "../../dev/fixtures/records";
 import { createPullPage } from "../../dev/sync/fakeSyncServer";
 import { expect, test } from "../harness/fixtures";
 import { API_URL } from "../harness/servers";
@@ -11,14 +11,8 @@ import {
   waitForBackup,
 } from "../steps/settings";
 
-function buildRecords(trackName?: string) {
-  const dog = buildDog();
-  const track = buildTrack(trackName ? { name: trackName } : {});
-  return { dogs: [dog], tracks: [track], walks: [buildWalk(track, dog)] };
-}
-
 test("settings when all is backed up", async ({ openPhone, capture }) => {
-  const phone = await openPhone({ displayName: "Kari Nordmann", records: buildRecords() });
+  const phone = await openPhone({ displayName: "Kari Nordmann", records: buildLog() });
   const { page } = phone;
   await waitForBackup(page);
   await capture(phone, "settings");
@@ -42,7 +36,7 @@ test("settings offline with long names", async ({ openPhone, capture }) => {
   const phone = await openPhone({
     displayName: "Maximiliane von Hohenzollern-Sigmaringen",
     device: { isOffline: true },
-    records: buildRecords("The long way round the northern bog and up the spruce ridge"),
+    records: buildLog({ name: "The long way round the northern bog and up the spruce ridge" }),
   });
   const { page } = phone;
   await openSettings(page);
@@ -68,7 +62,7 @@ test("settings offline with long names", async ({ openPhone, capture }) => {
 test("a failed backup", async ({ phone, capture }) => {
   const { page } = phone;
   await refusePushes(page, "This record doesn't belong to your account.");
-  await phone.seed(buildRecords());
+  await phone.seed(buildLog());
   await expect(page.getByRole("button", { name: "See why" })).toBeVisible();
   await capture(phone, "tracks-backup-failed");
   await page.getByRole("button", { name: "See why" }).click();

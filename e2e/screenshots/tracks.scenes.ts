@@ -1,9 +1,9 @@
+import { MS_PER_HOUR } from "@/lib/domain/time";
 import { buildDog, buildTrack, buildWalk, buildWeather } from "../../dev/fixtures/records";
 import { createRoute } from "../../dev/fixtures/routes";
 import { expect, test } from "../harness/fixtures";
 import { chooseTrackAction, openStartFinder, openTrack } from "../steps/tracks";
 
-const HOUR_MS = 3_600_000;
 const LONG_NAME = "Behind the old sawmill, over the brook and up the north side";
 
 test("first use", async ({ phone, capture }) => {
@@ -30,7 +30,7 @@ test("a walked trail", async ({ openPhone, capture }) => {
   const dog = buildDog();
   const track = buildTrack({
     name: "Beech ridge",
-    laidStart: Date.now() - 30 * HOUR_MS,
+    laidStart: Date.now() - 30 * MS_PER_HOUR,
     dogId: dog.id,
     layWeather: buildWeather(),
     startNote: "Orange tape, fled north-east",
@@ -60,7 +60,7 @@ test("a hidden trail with a long name", async ({ openPhone, capture }) => {
   const dog = buildDog({ name: "Brunhilde vom Alten Forsthaus am Teich" });
   const track = buildTrack({
     name: LONG_NAME,
-    laidStart: Date.now() - 14 * HOUR_MS,
+    laidStart: Date.now() - 14 * MS_PER_HOUR,
     hidden: true,
     dogId: dog.id,
     targetAgeH: 20,

@@ -6,7 +6,7 @@ import { MARKER_KIND_LABELS, TRACK_TYPE_LABELS } from "@/lib/format/labels";
 
 import { buildDog, buildTrack } from "../../dev/fixtures/records";
 import { createRoute, type Offset, type RouteStep } from "../../dev/fixtures/routes";
-import type { Phone, PhoneOptions } from "../harness/phone";
+import type { OpenPhone, Phone, PhoneOptions } from "../harness/phone";
 import { openTrack } from "./tracks";
 
 /** A straight stretch, with the marker that is placed at its end. */
@@ -124,7 +124,7 @@ export async function walkTrail(
 
 /** Opens a phone on the detail of a 200 m trail that was laid 20 hours ago, with one dog. */
 export async function openPhoneAtTrack(
-  openPhone: (options: PhoneOptions) => Promise<Phone>,
+  openPhone: OpenPhone,
   trackFields: Parameters<typeof buildTrack>[0] = {},
   { dogs = [buildDog()], ...options }: PhoneOptions & { dogs?: Dog[] } = {},
 ): Promise<Phone> {
