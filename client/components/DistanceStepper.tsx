@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 
 import { useUnits } from "@/hooks/useUnits";
+import { clamp } from "@/lib/clamp";
 import { formatShortDistance, fromShortDistance, toShortDistance } from "@/lib/format/units";
 
 import { Stepper } from "./Stepper";
@@ -29,8 +30,7 @@ export function DistanceStepper({
   const units = useUnits();
   const toWholeUnits = (distanceM: number): number => Math.round(toShortDistance(distanceM, units));
   // Whole yards can fall just outside the limits, which are in metres.
-  const toMetres = (value: number): number =>
-    Math.min(maxM, Math.max(minM, fromShortDistance(value, units)));
+  const toMetres = (value: number): number => clamp(fromShortDistance(value, units), minM, maxM);
   return (
     <Stepper
       label={label}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { type ColorName, RADIUS } from "@/constants/theme";
 import { useTheme } from "@/contexts/ThemeContext";
+import { clamp } from "@/lib/clamp";
 
 interface ProgressBarProps {
   label: string;
@@ -13,7 +14,7 @@ interface ProgressBarProps {
 
 export function ProgressBar({ label, fraction, color = "action" }: ProgressBarProps): ReactElement {
   const { colors } = useTheme();
-  const percent = Math.round(100 * Math.min(1, Math.max(0, fraction)));
+  const percent = Math.round(100 * clamp(fraction, 0, 1));
   return (
     <View
       accessible

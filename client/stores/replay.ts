@@ -1,4 +1,5 @@
 import { createStore, type StoreApi } from "zustand";
+import { clamp } from "@/lib/clamp";
 
 import type { EpochMs, TimeRange } from "@/lib/domain/geometry";
 
@@ -27,7 +28,7 @@ export function createReplayStore({ start, end }: TimeRange): ReplayStore {
     cursor: null,
     isPlaying: false,
     speed: DEFAULT_REPLAY_SPEED,
-    seek: (t) => set({ cursor: Math.min(end, Math.max(start, Math.round(t))), isPlaying: false }),
+    seek: (t) => set({ cursor: clamp(Math.round(t), start, end), isPlaying: false }),
     togglePlayback: () =>
       set(({ cursor, isPlaying }) => ({
         cursor: cursor === null || cursor >= end ? start : cursor,

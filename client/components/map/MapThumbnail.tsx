@@ -7,6 +7,7 @@ import { MARKER_COLORS } from "@/constants/theme";
 import { useTheme } from "@/contexts/ThemeContext";
 import { type Size, useLayoutSize } from "@/hooks/useLayoutSize";
 import { createProjection, type PlanarPoint } from "@/lib/analysis/projection";
+import { clamp } from "@/lib/clamp";
 import type { Outline } from "@/lib/domain/geometry";
 
 import { CasedPath } from "./CasedPath";
@@ -47,7 +48,7 @@ function OutlineThumbnail({
   const outlines = [projectOutline(trackOutline), projectOutline(walkOutline)];
 
   const side = Math.min(size.width, size.height);
-  const weight = Math.min(1, Math.max(MIN_WEIGHT, side / FULL_WEIGHT_SIDE));
+  const weight = clamp(side / FULL_WEIGHT_SIDE, MIN_WEIGHT, 1);
   const margin = side * PADDING_FRACTION;
   const padding = { top: margin, right: margin, bottom: margin, left: margin };
   const viewport = fitViewport(outlines.flat(), size, padding);

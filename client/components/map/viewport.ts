@@ -2,6 +2,7 @@ import { extent } from "d3-array";
 
 import type { Size } from "@/hooks/useLayoutSize";
 import type { PlanarPoint, Projection } from "@/lib/analysis/projection";
+import { clamp } from "@/lib/clamp";
 
 import type { MapCamera, MapInsets } from "./types";
 
@@ -93,6 +94,6 @@ export function zoomViewport(
   return createViewport(
     { x: topLeft.x + focus.x / pointsPerM, y: topLeft.y - focus.y / pointsPerM },
     focus,
-    Math.min(MAX_POINTS_PER_M, Math.max(MIN_POINTS_PER_M, pointsPerM * factor)),
+    clamp(pointsPerM * factor, MIN_POINTS_PER_M, MAX_POINTS_PER_M),
   );
 }

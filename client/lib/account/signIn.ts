@@ -1,5 +1,6 @@
 import { createApiClient, readData } from "@/lib/api/client";
 import { ApiError } from "@/lib/api/errors";
+import { clamp } from "@/lib/clamp";
 import type { EpochMs } from "@/lib/domain/geometry";
 import type { User } from "@/lib/domain/records";
 import { MS_PER_MINUTE, MS_PER_SECOND } from "@/lib/domain/time";
@@ -53,8 +54,8 @@ export function clearCodeRequest(keyValue: KeyValueStorage): Promise<void> {
 
 /** Seconds until another code can be requested; 0 once it can. */
 export function getResendDelayS({ requestedAt }: CodeRequest, now: EpochMs): number {
-  const remainingMs = Math.min(RESEND_DELAY_MS, requestedAt + RESEND_DELAY_MS - now);
-  return Math.max(0, Math.ceil(remainingMs / MS_PER_SECOND));
+  const remainingMs = clamp(requestedAt + RESEND_DELAY_MS - now, 0, RESEND_DELAY_MS);
+  return Math.ceil(remainingMs / MS_PER_SECOND);
 }
 
 export async function verifyCode(

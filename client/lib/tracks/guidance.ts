@@ -1,4 +1,5 @@
 import { getBearingDeg, getDistanceM, wrapDegrees } from "@/lib/analysis/projection";
+import { clamp } from "@/lib/clamp";
 import type { Coordinate, Fix } from "@/lib/domain/geometry";
 
 /** Closer than this, GPS error turns the arrow at random. */
@@ -21,10 +22,7 @@ export function getGuidance(
 ): Guidance {
   const distanceM = getDistanceM(position, target);
   const bearingDeg = getBearingDeg(position, target);
-  const arrivalRadiusM = Math.min(
-    MAX_ARRIVAL_RADIUS_M,
-    Math.max(MIN_ARRIVAL_RADIUS_M, position.accM),
-  );
+  const arrivalRadiusM = clamp(position.accM, MIN_ARRIVAL_RADIUS_M, MAX_ARRIVAL_RADIUS_M);
   return {
     distanceM,
     bearingDeg,
