@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { EmptyState } from "@/components/EmptyState";
 import { ErrorState } from "@/components/ErrorState";
 import type { Action } from "@/hooks/useGuardedAction";
-import { isOfflineError } from "@/lib/social/errors";
+import { isOfflineError } from "@/lib/api/errors";
 
 interface RequestErrorStateProps {
   error: unknown;

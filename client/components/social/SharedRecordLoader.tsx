@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 
 import { Screen } from "@/components/Screen";
 import { SkeletonList } from "@/components/Skeleton";
-import { isNotFoundError } from "@/lib/social/errors";
+import { isNotFoundError } from "@/lib/api/errors";
 
 import { AccessEndedState } from "./AccessEndedState";
 import { RequestErrorState } from "./RequestErrorState";

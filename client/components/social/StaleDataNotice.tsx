@@ -3,8 +3,8 @@ import type { ReactElement } from "react";
 import { Notice } from "@/components/Notice";
 import { useIsOnline } from "@/hooks/data/useSyncStatus";
 import type { Action } from "@/hooks/useGuardedAction";
+import { isOfflineError } from "@/lib/api/errors";
 import { getUserMessage } from "@/lib/errors";
-import { isOfflineError } from "@/lib/social/errors";
 
 interface StaleDataNoticeProps {
   /** The failure of the latest refetch, if any. */

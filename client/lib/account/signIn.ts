@@ -1,5 +1,5 @@
 import { createApiClient, readData } from "@/lib/api/client";
-import { ApiError } from "@/lib/api/errors";
+import { ApiError, isOfflineError } from "@/lib/api/errors";
 import { clamp } from "@/lib/clamp";
 import type { EpochMs } from "@/lib/domain/geometry";
 import type { User } from "@/lib/domain/records";
@@ -74,7 +74,7 @@ export function isWrongCodeError(error: unknown): boolean {
 }
 
 export function getSignInErrorMessage(error: unknown): string {
-  if (error instanceof ApiError && error.isOffline) return "Can't sign in offline";
+  if (isOfflineError(error)) return "Can't sign in offline";
   if (isWrongCodeError(error)) return "Wrong or expired code";
   return getUserMessage(error);
 }

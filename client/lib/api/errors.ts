@@ -3,6 +3,7 @@ import { z } from "zod";
 import { UserFacingError } from "@/lib/errors";
 
 const UNAUTHORIZED = 401;
+const NOT_FOUND = 404;
 const REQUEST_TIMEOUT = 408;
 const TOO_MANY_REQUESTS = 429;
 const FIRST_SERVER_ERROR = 500;
@@ -80,4 +81,13 @@ export async function createHttpError(response: Response): Promise<ApiError> {
       : (body?.message ?? "Spoorline's server had a problem. Try again in a moment.");
   const retryAfterS = Number(response.headers.get("Retry-After")) || undefined;
   return new ApiError("http", message, { ...body, status, retryAfterS });
+}
+
+export function isOfflineError(error: unknown): boolean {
+  return error instanceof ApiError && error.isOffline;
+}
+
+/** The server answers alike for a deleted record and for one that the user may no longer see. */
+export function isNotFoundError(error: unknown): boolean {
+  return error instanceof ApiError && error.status === NOT_FOUND;
 }

@@ -12,7 +12,7 @@ import { useDialog } from "@/contexts/DialogContext";
 import { useToast } from "@/contexts/ToastContext";
 import { useFriendshipActions, useFriendships } from "@/hooks/social/useFriendships";
 import { useFriendTracks } from "@/hooks/social/useFriendTracks";
-import { isNotFoundError } from "@/lib/social/errors";
+import { isNotFoundError } from "@/lib/api/errors";
 import type { Friendship } from "@/lib/social/types";
 import type { ScreenProps } from "@/navigation/types";
 

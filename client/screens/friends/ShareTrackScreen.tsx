@@ -10,9 +10,9 @@ import { ShareCodeForm } from "@/components/social/ShareCodeForm";
 import { useTrack } from "@/hooks/data/records";
 import { useSendTrackFile } from "@/hooks/files/useSendTrackFile";
 import { useShareCodes } from "@/hooks/social/useShareCodes";
+import { isOfflineError } from "@/lib/api/errors";
 import type { Track } from "@/lib/domain/records";
 import { getUserMessage } from "@/lib/errors";
-import { isOfflineError } from "@/lib/social/errors";
 import type { ScreenProps } from "@/navigation/types";
 
 interface ShareOptionsProps {
