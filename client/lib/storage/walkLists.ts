@@ -17,7 +17,6 @@ export interface WalkListItem extends WalkSummary {
   trackName: string;
   trackType: TrackType;
   trackLengthM: number;
-  isTrackHidden: boolean;
 }
 
 export interface WalkFilter {
@@ -39,7 +38,6 @@ export function listWalks(
       trackName: tracks.name,
       trackType: tracks.type,
       trackLengthM: tracks.lengthM,
-      isTrackHidden: tracks.hidden,
     })
     .from(walks)
     .innerJoin(tracks, eq(tracks.id, walks.trackId))
