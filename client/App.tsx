@@ -3,7 +3,7 @@ import { Montserrat_400Regular } from "@expo-google-fonts/montserrat/400Regular"
 import { Montserrat_600SemiBold } from "@expo-google-fonts/montserrat/600SemiBold";
 import { Montserrat_700Bold } from "@expo-google-fonts/montserrat/700Bold";
 import Feather from "@expo/vector-icons/Feather";
-import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
+import { QueryClientProvider } from "@tanstack/react-query";
 import { useFonts } from "expo-font";
 import { type ReactElement, useState } from "react";
 import { ErrorBoundary } from "react-error-boundary";
@@ -17,6 +17,7 @@ import { DialogProvider } from "@/contexts/DialogContext";
 import { ServicesContext } from "@/contexts/ServicesContext";
 import { ThemeProvider } from "@/contexts/ThemeContext";
 import { ToastProvider } from "@/contexts/ToastContext";
+import { createQueryClient } from "@/lib/queryClient";
 import type { Services } from "@/lib/services";
 import { AppNavigator } from "@/navigation/AppNavigator";
 import { useLinkListener } from "@/navigation/incomingLinks";
@@ -27,7 +28,7 @@ interface AppProps {
 }
 
 export function App({ services }: AppProps): ReactElement | null {
-  const [queryClient] = useState(() => new QueryClient());
+  const [queryClient] = useState(createQueryClient);
   useLinkListener(services.links);
   const [areFontsLoaded, fontError] = useFonts({
     Montserrat_400Regular,

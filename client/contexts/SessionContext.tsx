@@ -24,7 +24,6 @@ export function SessionProvider({ session, children }: SessionProviderProps): Re
     queryKey: [LOCAL_QUERY_KEY, userId, "user"],
     queryFn: () => getUser(database),
     initialData: () => getUser(database),
-    networkMode: "always",
   });
 
   useEffect(() => {

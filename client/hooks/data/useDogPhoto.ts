@@ -18,7 +18,6 @@ export function useDogPhoto({ dogId, photoUrl }: DogPhotoSource): string | null 
   const { data: storedPhoto } = useQuery({
     queryKey: ["photo", photoUrl],
     queryFn: photoUrl ? () => loadPhoto(session, photoUrl, clock.now()) : skipToken,
-    networkMode: "always",
     // A new photo gets a new URL.
     staleTime: Infinity,
     gcTime: MS_PER_MINUTE,

@@ -14,7 +14,6 @@ export function useLocalMutation<Variables = void, Result = void>(
   const { database } = useSession();
   const { showError } = useToast();
   return useMutation({
-    networkMode: "always",
     async mutationFn(variables: Variables) {
       try {
         return runInTransaction(database, () => write(database, variables));

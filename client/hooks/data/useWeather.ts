@@ -21,7 +21,6 @@ export function useWeatherPreview(
   return useQuery({
     queryKey: ["weather", coordinate && coarsenCoordinate(coordinate), t],
     queryFn: coordinate ? () => fetchWeather(api, coordinate, t) : skipToken,
-    networkMode: "always",
     staleTime: Infinity,
     retry: 1,
   });

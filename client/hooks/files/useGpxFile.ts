@@ -30,7 +30,6 @@ export function useGpxFile(uri: string): GpxFile {
       assertHasLines(gpx);
       return gpx;
     },
-    networkMode: "always",
     retry: false,
     staleTime: Infinity,
     gcTime: 0,

@@ -21,7 +21,6 @@ export function useBaseLayer(): BaseLayerSetting {
   const { data, isError } = useQuery({
     queryKey: [BASE_LAYER_KEY],
     queryFn: async () => baseLayerSchema.parse(await keyValue.getItem(BASE_LAYER_KEY)),
-    networkMode: "always",
     staleTime: Infinity,
     gcTime: Infinity,
   });

@@ -26,7 +26,6 @@ export function useLocationAccess(kind: RecordingSettings["kind"]): LocationAcce
   const { data: access, refetch } = useQuery({
     queryKey: ["locationAccess"],
     queryFn: () => location.getAccess(),
-    networkMode: "always",
     refetchInterval: POLL_INTERVAL_MS,
     gcTime: 0,
   });

@@ -6,7 +6,6 @@ export const FEED_QUERY_KEY = [SOCIAL_QUERY_KEY, "feed"];
 
 export const SOCIAL_QUERY_OPTIONS = {
   // A failure shows at once, and a reconnect refetches through `useSocialEvents`.
-  networkMode: "always",
   retry: false,
   // Access can end at any time, so a screen never opens on another user's data from memory.
   gcTime: 0,

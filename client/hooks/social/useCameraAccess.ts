@@ -15,7 +15,6 @@ export function useCameraAccess(): CameraAccess {
   const query = useQuery({
     queryKey: ["cameraAccess"],
     queryFn: () => camera.requestAccess(),
-    networkMode: "always",
     retry: false,
     gcTime: 0,
   });

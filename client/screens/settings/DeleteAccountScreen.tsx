@@ -27,7 +27,6 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<"DeleteAccount">
   const isTokenExpired = useSyncStatus((status) => status.isTokenExpired);
   const { data: counts } = useLocalQuery(["recordCounts"], countRecords);
   const deletion = useMutation({
-    networkMode: "always",
     mutationFn: deleteAccount,
     onSuccess: () => showToast("Your account and data have been deleted."),
   });

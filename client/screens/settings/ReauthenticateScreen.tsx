@@ -16,7 +16,6 @@ export function ReauthenticateScreen(): ReactElement {
   const { email } = useUser();
   const renewSession = useSessionRenewal();
   const codeRequest = useMutation({
-    networkMode: "always",
     mutationFn: () => requestCode(services, email),
   });
 
