@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { Text, type TextProps, type TextStyle } from "react-native";
+import { MAX_TEXT_SCALE } from "@/constants/textScale";
 
 import { type ColorName, TYPOGRAPHY } from "@/constants/theme";
 import { useTheme } from "@/contexts/ThemeContext";
@@ -12,9 +13,6 @@ interface AppTextProps extends TextProps {
   align?: TextStyle["textAlign"];
 }
 
-/** Figures and titles are large already, and would not fit their rows at the phone's top sizes. */
-const MAX_LARGE_TEXT_SCALE = 1.3;
-const MAX_TEXT_SCALE = 2;
 const LARGE_FONT_SIZE = 20;
 
 export function AppText({
@@ -29,7 +27,7 @@ export function AppText({
   const isLarge = typography.fontSize >= LARGE_FONT_SIZE;
   return (
     <Text
-      maxFontSizeMultiplier={isLarge ? MAX_LARGE_TEXT_SCALE : MAX_TEXT_SCALE}
+      maxFontSizeMultiplier={isLarge ? MAX_TEXT_SCALE.compact : MAX_TEXT_SCALE.body}
       style={[typography, { color: colors[color], textAlign: align }, style]}
       {...textProps}
     />

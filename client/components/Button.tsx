@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from "react-native";
+import { MAX_TEXT_SCALE } from "@/constants/textScale";
 
 import { type ColorName, RADIUS, SIZE, SPACING } from "@/constants/theme";
 import { useTheme } from "@/contexts/ThemeContext";
@@ -23,8 +24,6 @@ export interface ButtonProps {
   accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
 }
-
-const MAX_LABEL_SCALE = 1.5;
 
 const VARIANT_COLORS: Record<ButtonVariant, { content: ColorName; fill?: ColorName }> = {
   primary: { content: "onAction", fill: "action" },
@@ -72,7 +71,7 @@ export function Button({
         variant={size === "small" ? "smallStrong" : "bodyStrong"}
         color={content}
         align="center"
-        maxFontSizeMultiplier={MAX_LABEL_SCALE}
+        maxFontSizeMultiplier={MAX_TEXT_SCALE.button}
         style={styles.label}
       >
         {label}

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
+import { MAX_TEXT_SCALE } from "@/constants/textScale";
 
 import { SPACING } from "@/constants/theme";
 import { useTheme } from "@/contexts/ThemeContext";
@@ -18,7 +19,6 @@ interface FigureRowProps {
   valueVariant?: TextVariant;
 }
 
-const MAX_LABEL_SCALE = 1.3;
 const DIVIDER_WIDTH = 1;
 
 /** Figures that do not fit the row move to a further one; three fit a small phone. */
@@ -39,7 +39,11 @@ export function FigureRow({ figures, valueVariant = "figure" }: FigureRowProps):
               {value}
               {unit && <AppText variant="smallStrong">{unit === "%" ? unit : ` ${unit}`}</AppText>}
             </AppText>
-            <AppText variant="label" color="textSecondary" maxFontSizeMultiplier={MAX_LABEL_SCALE}>
+            <AppText
+              variant="label"
+              color="textSecondary"
+              maxFontSizeMultiplier={MAX_TEXT_SCALE.compact}
+            >
               {label}
             </AppText>
             {note && (

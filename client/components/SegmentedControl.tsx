@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
+import { MAX_TEXT_SCALE } from "@/constants/textScale";
 
 import { RADIUS, SIZE, SPACING } from "@/constants/theme";
 import { useTheme } from "@/contexts/ThemeContext";
@@ -17,9 +18,6 @@ interface SegmentedControlProps<Value> {
   /** `tabs` switches views; `choice` sets a value. */
   kind?: "choice" | "tabs";
 }
-
-/** Four labels share a 360-point row, so they scale less than body text. */
-const MAX_LABEL_SCALE = 1.3;
 
 export function SegmentedControl<Value>({
   label,
@@ -52,7 +50,7 @@ export function SegmentedControl<Value>({
               variant={options.length > 3 ? "captionStrong" : "smallStrong"}
               color={color}
               align="center"
-              maxFontSizeMultiplier={MAX_LABEL_SCALE}
+              maxFontSizeMultiplier={MAX_TEXT_SCALE.compact}
             >
               {option.label}
             </AppText>

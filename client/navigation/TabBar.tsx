@@ -6,6 +6,7 @@ import { Platform, StyleSheet, View } from "react-native";
 import { AppText } from "@/components/AppText";
 import { Icon, type IconName } from "@/components/icons/Icon";
 import { Touchable } from "@/components/Touchable";
+import { MAX_TEXT_SCALE } from "@/constants/textScale";
 import { RADIUS, SPACING } from "@/constants/theme";
 import { useTheme } from "@/contexts/ThemeContext";
 
@@ -18,9 +19,6 @@ const TAB_ICONS: Record<keyof HomeTabParams, IconName> = {
   Friends: "users",
   Settings: "settings",
 };
-
-/** Five labels share a 360-point row. */
-const MAX_LABEL_SCALE = 1.15;
 
 export function TabBar({
   state,
@@ -72,7 +70,11 @@ export function TabBar({
                 </View>
               ) : null}
             </View>
-            <AppText variant="captionStrong" color={color} maxFontSizeMultiplier={MAX_LABEL_SCALE}>
+            <AppText
+              variant="captionStrong"
+              color={color}
+              maxFontSizeMultiplier={MAX_TEXT_SCALE.tight}
+            >
               {name}
             </AppText>
           </Touchable>

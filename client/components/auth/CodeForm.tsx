@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
 import { TextField } from "@/components/TextField";
+import { MAX_TEXT_SCALE } from "@/constants/textScale";
 import { FONTS, SIZE, SPACING, TYPOGRAPHY } from "@/constants/theme";
 import { useCodeEntry } from "@/hooks/account/useCodeEntry";
 import type { CodeRequest, SignInResult } from "@/lib/account/signIn";
@@ -31,7 +32,7 @@ export function CodeForm({ request, onVerified }: CodeFormProps): ReactElement {
         autoFocus
         autoComplete="one-time-code"
         inputMode="numeric"
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={MAX_TEXT_SCALE.compact}
         style={styles.code}
       />
       <View style={styles.actions}>

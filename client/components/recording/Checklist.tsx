@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/AppText";
 import { Icon } from "@/components/icons/Icon";
 import { ProgressBar } from "@/components/ProgressBar";
+import { MAX_TEXT_SCALE } from "@/constants/textScale";
 import { SPACING } from "@/constants/theme";
 import { useUnits } from "@/hooks/useUnits";
 import type { Units } from "@/lib/domain/records";
@@ -14,8 +15,6 @@ import type { ChecklistItem } from "@/lib/templates/checklist";
 interface ChecklistProps {
   items: readonly ChecklistItem[];
 }
-
-const MAX_TEXT_SCALE = 1.15;
 
 function describeItem({ target, actual, expected }: ChecklistItem, units: Units): string {
   if (target === "lengthM")
@@ -40,7 +39,7 @@ export function Checklist({ items }: ChecklistProps): ReactElement {
                 variant="captionStrong"
                 color={item.isMet ? color : "text"}
                 numberOfLines={1}
-                maxFontSizeMultiplier={MAX_TEXT_SCALE}
+                maxFontSizeMultiplier={MAX_TEXT_SCALE.tight}
               >
                 {describeItem(item, units)}
               </AppText>

@@ -4,6 +4,7 @@ import { Pressable, StyleSheet, View } from "react-native";
 import { AppText, type TextVariant } from "@/components/AppText";
 import { Icon, type IconName } from "@/components/icons/Icon";
 import { Touchable } from "@/components/Touchable";
+import { MAX_TEXT_SCALE } from "@/constants/textScale";
 import { RADIUS, SIZE, SPACING } from "@/constants/theme";
 import { useHold } from "@/hooks/recording/useHold";
 import type { Action } from "@/hooks/useGuardedAction";
@@ -21,8 +22,6 @@ interface GloveButtonProps {
   onPress: Action;
 }
 
-/** Three labels share a 360-point row. */
-export const MAX_TILE_LABEL_SCALE = 1.15;
 const LONG_PRESS_MS = 700;
 
 export function GloveButton({
@@ -37,7 +36,7 @@ export function GloveButton({
 }: GloveButtonProps): ReactElement {
   const { fraction, pressableProps } = useHold(LONG_PRESS_MS, onPress);
   const style = [tileStyles.tile, { backgroundColor: fill }];
-  const textProps = { selectable: false, maxFontSizeMultiplier: MAX_TILE_LABEL_SCALE };
+  const textProps = { selectable: false, maxFontSizeMultiplier: MAX_TEXT_SCALE.tight };
   const content = (
     <>
       <Icon name={icon} size={26} tint={tint} />

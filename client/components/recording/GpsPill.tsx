@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
+import { MAX_TEXT_SCALE } from "@/constants/textScale";
 import { RADIUS, SPACING } from "@/constants/theme";
 import { type Tone, TONE_COLORS } from "@/constants/tones";
 import { useTheme } from "@/contexts/ThemeContext";
@@ -24,7 +25,6 @@ const APPEARANCES: Record<GpsQuality, { label: string; tone: Tone; barCount: num
 
 const BAR_HEIGHTS = [5, 8, 11];
 const EMPTY_BAR_OPACITY = 0.3;
-const MAX_LABEL_SCALE = 1.15;
 
 export function GpsPill({ signal }: GpsPillProps): ReactElement {
   const { colors } = useTheme();
@@ -51,7 +51,7 @@ export function GpsPill({ signal }: GpsPillProps): ReactElement {
           />
         ))}
       </View>
-      <AppText variant="captionStrong" color={content} maxFontSizeMultiplier={MAX_LABEL_SCALE}>
+      <AppText variant="captionStrong" color={content} maxFontSizeMultiplier={MAX_TEXT_SCALE.tight}>
         {label}
       </AppText>
     </View>

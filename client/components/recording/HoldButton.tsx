@@ -4,12 +4,13 @@ import { Pressable, StyleSheet } from "react-native";
 import { AppText } from "@/components/AppText";
 import { Icon, type IconName } from "@/components/icons/Icon";
 import { ProgressRing } from "@/components/ProgressRing";
+import { MAX_TEXT_SCALE } from "@/constants/textScale";
 import { BRAND, RADIUS, SIZE, SPACING } from "@/constants/theme";
 import { FixedTheme, useTheme } from "@/contexts/ThemeContext";
 import { useHold } from "@/hooks/recording/useHold";
 import type { Action } from "@/hooks/useGuardedAction";
 
-import { MAX_TILE_LABEL_SCALE, tileStyles } from "./GloveButton";
+import { tileStyles } from "./GloveButton";
 
 interface HoldButtonProps {
   label: string;
@@ -49,7 +50,7 @@ export function HoldButton({
           variant={isTile ? "captionStrong" : "heading"}
           align="center"
           selectable={false}
-          maxFontSizeMultiplier={MAX_TILE_LABEL_SCALE}
+          maxFontSizeMultiplier={MAX_TEXT_SCALE.tight}
         >
           {label}
         </AppText>

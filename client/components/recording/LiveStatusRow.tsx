@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Icon, type IconName } from "@/components/icons/Icon";
+import { MAX_TEXT_SCALE } from "@/constants/textScale";
 import { SIZE, SPACING } from "@/constants/theme";
 
 interface LiveStatusRowProps {
@@ -15,8 +16,6 @@ interface LiveStatusRowProps {
   children?: ReactNode;
 }
 
-const MAX_TEXT_SCALE = 1.15;
-
 /** The line above the live controls: what was last noted, or what to do next. */
 export function LiveStatusRow({
   icon,
@@ -25,7 +24,7 @@ export function LiveStatusRow({
   subtitle,
   children,
 }: LiveStatusRowProps): ReactElement {
-  const textProps = { numberOfLines: 1, maxFontSizeMultiplier: MAX_TEXT_SCALE };
+  const textProps = { numberOfLines: 1, maxFontSizeMultiplier: MAX_TEXT_SCALE.tight };
   return (
     <View style={styles.row}>
       {leading}

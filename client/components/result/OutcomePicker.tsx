@@ -11,14 +11,12 @@ import { AppText } from "@/components/AppText";
 import { Icon } from "@/components/icons/Icon";
 import { OUTCOME_STYLES } from "@/components/OutcomeBadge";
 import { Touchable } from "@/components/Touchable";
+import { MAX_TEXT_SCALE } from "@/constants/textScale";
 
 interface OutcomePickerProps {
   value: Outcome | null;
   onChange: (outcome: Outcome) => void;
 }
-
-/** Three labels share a row with Close on a 360-point screen. */
-const MAX_LABEL_SCALE = 1.15;
 
 export function OutcomePicker({ value, onChange }: OutcomePickerProps): ReactElement {
   const { colors } = useTheme();
@@ -46,7 +44,7 @@ export function OutcomePicker({ value, onChange }: OutcomePickerProps): ReactEle
               variant="captionStrong"
               color={isSelected ? "page" : "text"}
               align="center"
-              maxFontSizeMultiplier={MAX_LABEL_SCALE}
+              maxFontSizeMultiplier={MAX_TEXT_SCALE.tight}
             >
               {OUTCOME_LABELS[outcome]}
             </AppText>
