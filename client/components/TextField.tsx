@@ -28,6 +28,7 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   // A sheet moves clear of the keyboard only for its own kind of input.
   const isInSheet = useBottomSheetInternal(true) !== null;
+  // The two take the same props, and differ only in the declared type of `ref`.
   const Input = isInSheet ? (BottomSheetTextInput as unknown as typeof TextInput) : TextInput;
   const idleBorderColor = isFocused ? colors.action : colors.border;
 
