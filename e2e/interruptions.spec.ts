@@ -87,6 +87,16 @@ test("a trail's reminder is cancelled when its walk starts", async ({ openPhone 
   await expect.poll(listReminders).toEqual([]);
 });
 
+test("a trail that is being walked leads back to the walk", async ({ openPhone }) => {
+  const phone = await openPhoneAtTrack(openPhone);
+  await startWalk(phone);
+  await getButton(phone.page, "Back").click();
+
+  await getButton(phone.page, "Back to the walk").click();
+
+  await expect(getButton(phone.page, "Hold to stop")).toBeVisible();
+});
+
 test("a dog that is added from the walk setup is chosen", async ({ openPhone }) => {
   const { page } = await openPhoneAtTrack(openPhone);
   await getButton(page, "Start walk").click();

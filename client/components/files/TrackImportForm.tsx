@@ -41,7 +41,7 @@ export function TrackImportForm({
 }: TrackImportFormProps): ReactElement {
   const { track, needsLayingTime } = draft;
   const navigation = useNavigation();
-  const { views, notifications } = useServices();
+  const { views } = useServices();
   const units = useUnits();
   const [laidStart, setLaidStart] = useState(track.laidStart);
   const [isHideChosen, setIsHideChosen] = useState(false);
@@ -59,9 +59,8 @@ export function TrackImportForm({
   const isAlwaysHidden = track.hidden || duplicate?.hidden === true;
   const hidden = isAlwaysHidden || isHideChosen;
 
-  async function saveTrack(values: TrackFormValues): Promise<void> {
+  function saveTrack(values: TrackFormValues): void {
     const edits = pickDirtyValues(values, dirtyFields);
-    if (edits.targetAgeH) await notifications.requestAccess();
     const onSuccess = (): void => {
       allowLeave();
       onImported({ trackId: track.id });

@@ -3,7 +3,7 @@ import { useEffect } from "react";
 
 import { useServices } from "@/contexts/ServicesContext";
 import { useToast } from "@/contexts/ToastContext";
-import { useRecorderState } from "@/hooks/recording/useRecorder";
+import { useActiveTrackId } from "@/hooks/recording/useActiveTrackId";
 import { parseReminderTrackId, updateReminders } from "@/lib/tracks/reminders";
 
 import { useAgeingTracks } from "./useAgeingTracks";
@@ -14,9 +14,7 @@ export function useReminders(): void {
   const navigation = useNavigation();
   const { showError } = useToast();
   const { data: tracks } = useAgeingTracks();
-  const activeTrackId = useRecorderState(({ live }) =>
-    live?.recording.settings.kind === "walk" ? live.recording.settings.trackId : null,
-  );
+  const activeTrackId = useActiveTrackId();
 
   useEffect(() => {
     if (!tracks) return;

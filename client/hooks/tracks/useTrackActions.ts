@@ -5,6 +5,7 @@ import { useSession } from "@/contexts/SessionContext";
 import { useToast } from "@/contexts/ToastContext";
 import type { TrackSummary } from "@/lib/domain/records";
 import { formatCount } from "@/lib/format/labels";
+import { isUsedByRecording } from "@/lib/storage/references";
 import { countTrackWalks } from "@/lib/storage/trackWalks";
 import { deleteTrack, updateTrack } from "@/lib/storage/tracks";
 
@@ -18,7 +19,7 @@ export function useTrackActions(track: TrackSummary): TrackActions {
   const { database } = useSession();
   const navigation = useNavigation();
   const { confirm } = useDialog();
-  const { showToast } = useToast();
+  const { showToast, showError } = useToast();
 
   function hideTrack(): void {
     updateTrack(database, track.id, { hidden: true });
@@ -35,6 +36,9 @@ export function useTrackActions(track: TrackSummary): TrackActions {
   }
 
   async function confirmDeleteTrack(): Promise<void> {
+    if (isUsedByRecording(database, track.id)) {
+      return showError("This trail is being walked. Stop the walk first.");
+    }
     const walkCount = countTrackWalks(database, track.id);
     const walks = `, with its ${formatCount(walkCount, "walk")} and any feed posts`;
     const isConfirmed = await confirm({

@@ -28,3 +28,10 @@ test("cancels the reminder of a track that is no longer unwalked", async () => {
   await updateReminders(services, []);
   expect(listScheduled()).toEqual([]);
 });
+
+test("asks for notification access before a new reminder", async () => {
+  const device = await createSimulatedDevice({ state: { notificationAccess: "undetermined" } });
+  const track = { id: "a", name: "Ridge", laidStart: device.getTime(), targetAgeH: 20 };
+  await updateReminders(device.services, [track]);
+  expect(device.getState().notificationAccess).toBe("granted");
+});

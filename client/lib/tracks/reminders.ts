@@ -26,7 +26,7 @@ function createReminder(track: ReminderTrack): LocalNotification {
 
 /**
  * Makes the scheduled reminders match `unwalkedTracks`. Deriving them from the stored tracks
- * also covers a track that was walked, edited or deleted on another phone.
+ * also covers a track that was walked, edited or deleted on another phone, and a friend's copy.
  */
 export async function updateReminders(
   { notifications, clock }: Pick<Services, "notifications" | "clock">,
@@ -35,7 +35,9 @@ export async function updateReminders(
   const reminders = unwalkedTracks
     .map(createReminder)
     .filter(({ t }) => t !== null && t > clock.now());
-  const obsoleteIds = (await notifications.listScheduledIds()).filter(
+  const scheduledIds = await notifications.listScheduledIds();
+  if (reminders.some(({ id }) => !scheduledIds.includes(id))) await notifications.requestAccess();
+  const obsoleteIds = scheduledIds.filter(
     (id) => parseReminderTrackId(id) !== null && !reminders.some((reminder) => reminder.id === id),
   );
   await Promise.all([

@@ -36,7 +36,7 @@ interface LaySummaryProps {
 
 function LaySummary({ session, settings }: LaySummaryProps): ReactElement {
   const navigation = useNavigation();
-  const { clock, notifications } = useServices();
+  const { clock } = useServices();
   const recorder = useRecorder();
   const discardLay = useDiscardLay();
   const editor = useLayDraft(session, settings);
@@ -47,7 +47,6 @@ function LaySummary({ session, settings }: LaySummaryProps): ReactElement {
   const problem = getDraftProblem(draft);
 
   async function saveTrack(values: TrackFormValues): Promise<void> {
-    if (values.targetAgeH !== null) await notifications.requestAccess();
     const trackId = recording.id;
     await recorder.saveLay({
       id: trackId,

@@ -1,13 +1,12 @@
-import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
 import { AppText } from "@/components/AppText";
-import { Button } from "@/components/Button";
 import { Notice } from "@/components/Notice";
 import { RecordLoader } from "@/components/RecordLoader";
 import { Screen } from "@/components/Screen";
 import { Section } from "@/components/Section";
 import { MarkerList } from "@/components/tracks/MarkerList";
+import { StartWalkButton } from "@/components/tracks/StartWalkButton";
 import { TrackFigures } from "@/components/tracks/TrackFigures";
 import { TrackHeading } from "@/components/tracks/TrackHeading";
 import { TrackMap } from "@/components/tracks/TrackMap";
@@ -21,20 +20,13 @@ import type { Track } from "@/lib/domain/records";
 import type { ScreenProps } from "@/navigation/types";
 
 function TrackDetail({ track }: { track: Track }): ReactElement {
-  const navigation = useNavigation();
   const walks = useWalks({ trackId: track.id });
   const isWeatherPending = useMissingWeatherState(track.createdAt) === "pending";
   return (
     <Screen
       title="Trail"
       headerRight={<TrackMenu track={track} />}
-      footer={
-        <Button
-          label="Start walk"
-          icon="play"
-          onPress={() => navigation.navigate("WalkSetup", { trackId: track.id })}
-        />
-      }
+      footer={<StartWalkButton trackId={track.id} />}
     >
       <TrackMap track={track} />
       <TrackHeading track={track} />

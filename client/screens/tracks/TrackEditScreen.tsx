@@ -8,7 +8,6 @@ import { RecordLoader } from "@/components/RecordLoader";
 import { Screen } from "@/components/Screen";
 import { TrackFields } from "@/components/tracks/TrackFields";
 import { TrackNoteFields } from "@/components/tracks/TrackNoteFields";
-import { useServices } from "@/contexts/ServicesContext";
 import { useSession } from "@/contexts/SessionContext";
 import { useTrackSummary } from "@/hooks/data/records";
 import { useUnits } from "@/hooks/useUnits";
@@ -25,7 +24,6 @@ import type { ScreenProps } from "@/navigation/types";
 
 function TrackForm({ track }: { track: TrackSummary }): ReactElement {
   const navigation = useNavigation();
-  const { notifications } = useServices();
   const { database } = useSession();
   const units = useUnits();
   const { control, handleSubmit, formState } = useForm({
@@ -35,9 +33,8 @@ function TrackForm({ track }: { track: TrackSummary }): ReactElement {
   const { isDirty, dirtyFields } = formState;
   const allowLeave = useUnsavedChangesGuard(isDirty);
 
-  async function saveTrack(values: TrackFormValues): Promise<void> {
+  function saveTrack(values: TrackFormValues): void {
     const update = pickDirtyValues(values, dirtyFields);
-    if (update.targetAgeH) await notifications.requestAccess();
     updateTrack(database, track.id, update);
     allowLeave();
     navigation.goBack();
