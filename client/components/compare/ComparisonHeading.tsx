@@ -7,6 +7,7 @@ import { OutcomeBadge } from "@/components/OutcomeBadge";
 import { type ColorName, RADIUS, SPACING } from "@/constants/theme";
 import { useTheme } from "@/contexts/ThemeContext";
 import type { WalkPair } from "@/lib/compare/comparison";
+import { getClosedOutcome } from "@/lib/domain/walkFacts";
 import { formatDate } from "@/lib/format/time";
 
 interface ComparisonHeadingProps {
@@ -33,7 +34,7 @@ export function ComparisonHeading({ pair, hasLineColors }: ComparisonHeadingProp
           <AppText variant="caption" color="textSecondary" numberOfLines={2} style={styles.trail}>
             {track.name}
           </AppText>
-          <OutcomeBadge outcome={walk.outcome} />
+          <OutcomeBadge outcome={getClosedOutcome(walk)} />
         </Card>
       ))}
     </View>

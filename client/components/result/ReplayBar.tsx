@@ -6,7 +6,7 @@ import { FLOATING_SHADOW, RADIUS, SIZE, SPACING } from "@/constants/theme";
 import { useTheme } from "@/contexts/ThemeContext";
 import { usePlayback } from "@/hooks/result/useReplay";
 import { MS_PER_SECOND } from "@/lib/domain/time";
-import { formatClockTime, formatStopwatch } from "@/lib/format/time";
+import { formatStopwatch } from "@/lib/format/time";
 
 import { AppText } from "../AppText";
 import { IconButton } from "../IconButton";
@@ -78,7 +78,7 @@ export function ReplayBar({
           {formatStopwatch(elapsedS)}
         </AppText>
         <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_MAP_TEXT_SCALE}>
-          {formatClockTime(t)}
+          of {formatStopwatch(durationS)}
         </AppText>
       </View>
       <Touchable

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { SPACING } from "@/constants/theme";
+import { getClosedOutcome } from "@/lib/domain/walkFacts";
 import { countPutBacks, TRACK_TYPE_LABELS } from "@/lib/format/labels";
 import { formatDateTime } from "@/lib/format/time";
 import { countWorkedMarkers } from "@/lib/result/markerStatus";
@@ -43,7 +44,7 @@ export function ResultHeader({
           <View style={styles.badges}>
             <Badge label={dogName} icon="paw" tone="accent" />
             <OutcomeBadge
-              outcome={walk.state === "closed" ? walk.outcome : null}
+              outcome={getClosedOutcome(walk)}
               putBackCount={countPutBacks(walk.events)}
             />
             {(!isScored || hasGaps) && (

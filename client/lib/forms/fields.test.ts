@@ -14,6 +14,7 @@ describe("number fields", () => {
     ["2.5", 2.5],
     [",5", 0.5],
     ["1 000", 1000],
+    ["250 mL", 250],
     ["0,125", 0.125],
   ])("reads %j as %d", (text, expected) => {
     expect(bloodSchema.parse(text)).toBe(expected);
@@ -27,9 +28,12 @@ describe("number fields", () => {
     expect(getErrorMessage(bloodSchema, text)).toContain("can be read two ways");
   });
 
-  test.each(["lots", "1e3", "2,5,0", "0x10"])("refuses %j as not a number", (text) => {
-    expect(getErrorMessage(bloodSchema, text)).toContain("Enter a number");
-  });
+  test.each(["lots", "1e3", "2,5,0", "0x10", "2 dl", "ml"])(
+    "refuses %j as not a number",
+    (text) => {
+      expect(getErrorMessage(bloodSchema, text)).toContain("Enter a number");
+    },
+  );
 
   test.each(["-1", "1001"])("names the range for %j", (text) => {
     expect(getErrorMessage(bloodSchema, text)).toMatch(/^Enter 0 to 1.000 ml\.$/);

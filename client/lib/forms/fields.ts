@@ -42,7 +42,13 @@ export function createOptionalText(maxLength: number): z.ZodType<string | null, 
   return createText(maxLength).transform((text) => (text === "" ? null : text));
 }
 
-/** Accepts spaces and a decimal comma. Blank text becomes null. */
+/** Removes spaces, and `unit` where it ends `text`. */
+function removeUnit(text: string, unit: string): string {
+  const [compactText, suffix] = [text, unit].map((part) => part.replace(/\s/g, "").toLowerCase());
+  return compactText.endsWith(suffix) ? compactText.slice(0, -suffix.length) : compactText;
+}
+
+/** Accepts spaces, a decimal comma and a trailing `unit`. Blank text becomes null. */
 export function createOptionalNumber({
   min,
   max,
@@ -54,9 +60,9 @@ export function createOptionalNumber({
       return z.NEVER;
     }
 
-    const digits = text.replace(/\s/g, "");
-    if (digits === "") return null;
-    if (!DECIMAL_NUMBER.test(digits)) return rejectInput("Enter a number, without the unit.");
+    if (text.trim() === "") return null;
+    const digits = removeUnit(text, unit);
+    if (!DECIMAL_NUMBER.test(digits)) return rejectInput(`Enter a number, such as 20 ${unit}.`);
     if (AMBIGUOUS_NUMBER.test(digits)) {
       return rejectInput(`“${digits}” can be read two ways. Leave out the thousands separator.`);
     }

@@ -47,7 +47,7 @@ export function createTrackFormSchema(units: Units): z.ZodType<TrackFormValues, 
     targetAgeH: createOptionalNumber({
       min: MIN_TARGET_AGE_H,
       max: MAX_TARGET_AGE_H,
-      unit: "hours",
+      unit: "h",
     }),
     startNote: createOptionalText(MAX_NOTES_LENGTH),
     notes: createOptionalText(MAX_NOTES_LENGTH),

@@ -29,7 +29,7 @@ function LayLive({ live, settings: { targets } }: LayLiveProps): ReactElement {
     <LiveLayout
       title="Laying"
       live={live}
-      figure={{ label: "Since last", ...sinceMarker }}
+      figure={{ label: "From marker", ...sinceMarker }}
       detail={targets && <Checklist items={buildChecklist(targets, distanceM, markers)} />}
       layers={layers}
       mapSummary={`Map of the trail so far, with ${formatCount(markers.length, "marker")}.`}

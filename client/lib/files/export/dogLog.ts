@@ -3,6 +3,7 @@ import { unparse } from "papaparse";
 
 import { isBlindWalk } from "@/lib/domain/blind";
 import type { Units } from "@/lib/domain/records";
+import { getClosedOutcome, hasGpsFigures } from "@/lib/domain/walkFacts";
 import { countPutBacks, OUTCOME_LABELS, TRACK_TYPE_LABELS } from "@/lib/format/labels";
 import {
   getPrecipitationUnit,
@@ -29,6 +30,16 @@ const FORMULA_PATTERN = /^(?:[\t\r\n]|\s*[=+\-@＝＋－＠])/;
 
 function roundNumber(value: number, fractionDigits = 0): number {
   return Number(value.toFixed(fractionDigits));
+}
+
+function formatOutcomeCell(walk: WalkListItem): string {
+  const outcome = getClosedOutcome(walk);
+  return outcome ? OUTCOME_LABELS[outcome] : "To review";
+}
+
+/** Leaves the cell empty for a walk with no GPS, so that a spreadsheet's average skips it. */
+function requireGps([heading, getCell]: Column): Column {
+  return [heading, (walk) => (hasGpsFigures(walk.metrics) ? getCell(walk) : null)];
 }
 
 function createWeatherColumns(units: Units): Column[] {
@@ -68,11 +79,11 @@ function createColumns(units: Units): Column[] {
     createDistanceColumn("Trail length", (walk) => walk.trackLengthM),
     ["Trail age (h)", (walk) => roundNumber(walk.metrics.ageH, 1)],
     ["Blind", (walk) => (isBlindWalk(walk) ? "Yes" : "No")],
-    ["Outcome", (walk) => (walk.outcome ? OUTCOME_LABELS[walk.outcome] : "Not closed")],
+    ["Outcome", formatOutcomeCell],
     ["Put back on", (walk) => countPutBacks(walk.events)],
-    ["Held (%)", (walk) => roundNumber(walk.metrics.heldPct)],
-    createDistanceColumn("Largest deviation", (walk) => walk.metrics.maxDevM),
-    ["Excursions", (walk) => walk.metrics.excursions],
+    requireGps(["Held (%)", (walk) => roundNumber(walk.metrics.heldPct)]),
+    requireGps(createDistanceColumn("Max off", (walk) => walk.metrics.maxDevM)),
+    requireGps(["Excursions", (walk) => walk.metrics.excursions]),
     createDistanceColumn("Corridor each side", (walk) => walk.corridorM),
     ["Markers worked (GPS)", (walk) => walk.metrics.workedMarkerIds.length],
     ["Markers passed (GPS)", (walk) => walk.metrics.passedMarkerIds.length],

@@ -58,6 +58,12 @@ describe("a dog's log", () => {
     ]);
   });
 
+  test("leaves the held share empty for a walk with no GPS", () => {
+    const walk = buildWalk(track, dog);
+    createWalk(database, { ...walk, metrics: { ...walk.metrics, heldPct: 0, distanceM: 0 } });
+    expect(readRows()[0]["Held (%)"]).toBe("");
+  });
+
   test("uses the user's units", () => {
     addWalk({ corridorM: 18.288 });
     expect(readRows("mi")[0]["Corridor each side (yd)"]).toBe("20");
