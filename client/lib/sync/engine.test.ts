@@ -5,7 +5,11 @@ import { createDog } from "@/lib/storage/dogs";
 import { createSimulatedDevice, type SimulatedDevice } from "../../../dev/device/simulatedDevice";
 import { buildDog } from "../../../dev/fixtures/records";
 import { FakeSocket } from "../../../dev/sync/fakeSocket";
-import { createErrorResponse, FakeSyncServer } from "../../../dev/sync/fakeSyncServer";
+import {
+  createErrorResponse,
+  createPullPage,
+  FakeSyncServer,
+} from "../../../dev/sync/fakeSyncServer";
 import { createSyncEngine, type SyncEngine } from "./engine";
 
 const token = "secret-token";
@@ -65,6 +69,19 @@ test("a failed push is retried after a delay", async () => {
   await advanceTime(900);
   expect(server.batches).toHaveLength(1);
   await advanceTime(60_000);
+  expect(server.batches).toHaveLength(2);
+});
+
+test("a retry that falls due during a slow pull is not skipped by the next run", async () => {
+  server.interceptPush = () => (server.batches.length === 1 ? createErrorResponse(503) : null);
+  server.answerPull = () => {
+    server.answerPull = () => Response.json(createPullPage());
+    sockets[0].receive({ type: "sync" });
+    device.advanceClock(5000);
+    return Response.json(createPullPage());
+  };
+  await addDog();
+  await advanceTime(600_000);
   expect(server.batches).toHaveLength(2);
 });
 

@@ -32,7 +32,9 @@ export function createSyncScheduler(context: RunContext): SyncScheduler {
     waitingRequest = null;
     clearTimeout(retryTimer);
     if (isPaused(previousResult)) return previousResult;
-    const result = await runSync(context, request);
+    // A retry may have fallen due while this request waited, and its timer is now cleared.
+    const dueBy = Math.max(request.dueBy, context.clock.now());
+    const result = await runSync(context, { ...request, dueBy });
     if (!isPaused(result)) scheduleRetry(result);
     return result;
   }
