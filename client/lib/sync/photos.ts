@@ -19,8 +19,6 @@ export interface DogPhotoSource {
 
 type PhotoChange = Extract<Change, { kind: "dog.photo" }>;
 
-const NOT_FOUND = 404;
-
 // React Native's FormData takes only files on disk, and its Blob cannot be built from bytes.
 function encodeMultipartJpeg(jpeg: Uint8Array, boundary: string): Uint8Array {
   const head = strToU8(
@@ -62,8 +60,8 @@ async function sendPhoto(
 export async function uploadPhoto(context: SyncContext, change: PhotoChange): Promise<void> {
   const { database, clock } = context;
   const photoUrl = await sendPhoto(context, change).catch((error: unknown) => {
-    // The dog was deleted on another phone, and a delete wins over an edit.
-    if (error instanceof ApiError && error.status === NOT_FOUND) return null;
+    // The dog was deleted on another phone, and a delete wins. A proxy's 404 has no code.
+    if (error instanceof ApiError && error.code === "not_found") return null;
     throw error;
   });
   const { jpegBase64 } = change.fields;

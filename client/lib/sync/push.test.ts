@@ -1,5 +1,7 @@
 import { createDog, updateDog } from "@/lib/storage/dogs";
 import { listChangeHeaders } from "@/lib/storage/outbox";
+import { getUnsentPhoto, setDogPhoto } from "@/lib/storage/photos";
+import { putDogRow } from "@/lib/storage/rows";
 import { createTrack } from "@/lib/storage/tracks";
 import { createWalk } from "@/lib/storage/walks";
 
@@ -89,6 +91,15 @@ test("a change that keeps causing server errors stops holding up the others", as
   failRequestsWithDog(500);
   for (let runCount = 0; runCount < 3; runCount++) await phone.runSync();
   expect(listUnsentKinds()).toEqual(["dog.create"]);
+});
+
+test("a photo stays in the outbox when a proxy answers 404", async () => {
+  const fetch = async () => new Response("404 page not found", { status: 404 });
+  const proxiedPhone = await openTestPhone({ token: "token", user: TEST_USER }, { fetch });
+  putDogRow(proxiedPhone.database, dog);
+  setDogPhoto(proxiedPhone.database, dog.id, new Uint8Array([1, 2, 3]));
+  await proxiedPhone.runSync();
+  expect(getUnsentPhoto(proxiedPhone.database, dog.id)).not.toBeNull();
 });
 
 describe("a refused change", () => {
