@@ -7,7 +7,7 @@ import type { Database } from "@/lib/services";
 import { type AccountDatabase, runInTransaction } from "./database";
 import { getDog } from "./dogs";
 import { requireRecord } from "./errors";
-import { commitEdit, listRecordChanges, removeRecordChanges } from "./outbox";
+import { commitEdit, enqueueEdit, listRecordChanges, removeRecordChanges } from "./outbox";
 import { dogs } from "./schema";
 import { cachedPhotos } from "./syncSchema";
 
@@ -44,6 +44,14 @@ export function getUnsentPhoto(
 export function getCachedPhoto(database: Database, url: string): string | null {
   const row = database.select().from(cachedPhotos).where(eq(cachedPhotos.url, url)).get();
   return row?.jpegBase64 ?? null;
+}
+
+/** Queues the dog's cached photo for a server that no longer has it, unless a newer one waits. */
+export function requeueCachedPhoto(database: AccountDatabase, dogId: string): void {
+  const photoUrl = getDog(database, dogId)?.photoUrl;
+  const jpegBase64 = photoUrl && getCachedPhoto(database, photoUrl);
+  if (!jpegBase64 || getUnsentPhoto(database, dogId)) return;
+  enqueueEdit(database, { kind: "dog.photo", recordId: dogId, fields: { jpegBase64 } });
 }
 
 export function cachePhoto(

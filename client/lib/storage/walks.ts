@@ -5,7 +5,7 @@ import type { Outcome, Walk } from "@/lib/domain/records";
 import type { Database } from "@/lib/services";
 
 import { pickChangedFields } from "./changedFields";
-import type { EncodedWalk, EncodedWalkUpdate, WalkRecording } from "./changes";
+import type { Edit, EncodedWalk, EncodedWalkUpdate, WalkRecording } from "./changes";
 import { type AccountDatabase, runInTransaction } from "./database";
 import { requireRecord, WriteRefusedError } from "./errors";
 import { commitEdit, removeRecordChanges } from "./outbox";
@@ -35,10 +35,14 @@ function encodeRecording({ path, trim, outline, metrics }: Walk): WalkRecording 
   return { path: encodePath(path), trim, outline, metrics };
 }
 
-export function createWalk(database: AccountDatabase, walk: Walk): void {
+export function toWalkCreateEdit(walk: Walk): Edit {
   const { id, path, trim, outline, metrics, walkWeather, ageingWeather, ...rest } = walk;
   const fields = { ...rest, recording: encodeRecording(walk) };
-  commitEdit(database, { kind: "walk.create", recordId: id, fields });
+  return { kind: "walk.create", recordId: id, fields };
+}
+
+export function createWalk(database: AccountDatabase, walk: Walk): void {
+  commitEdit(database, toWalkCreateEdit(walk));
 }
 
 export function updateWalk(database: AccountDatabase, walkId: string, update: WalkUpdate): void {

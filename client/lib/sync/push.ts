@@ -14,7 +14,7 @@ import { selectBatch } from "./batch";
 import type { SyncContext } from "./context";
 import { uploadPhoto } from "./photos";
 import { postponeChanges, type Queue, updateEntry } from "./queue";
-import { isMissingParentCode, restoreParent } from "./restoreParent";
+import { isMissingParentCode, restoreParent, restoreUnknownRecord } from "./restoreRecords";
 
 /** After this many failed requests the fault is taken to be the server's, and the run ends. */
 const MAX_FAILED_REQUESTS = 3;
@@ -56,6 +56,9 @@ function handleRefusal({ database }: SyncContext, queue: Queue, refusal: Refusal
     const parentId = code === "missing_track" ? header.trackId : header.dogId;
     if (hasCreate(headers, parentId)) return;
     if (runInTransaction(database, () => restoreParent(database, header, code), "remote")) return;
+  }
+  if (code === "not_found") {
+    if (runInTransaction(database, () => restoreUnknownRecord(database, header), "remote")) return;
   }
   updateEntry(queue, changeId, { failure: message ?? "The server did not accept it." });
 }
