@@ -75,6 +75,26 @@ test("a phone offers to erase an account that was deleted elsewhere", async ({ p
   const { page, device, account } = phone;
   await callApi(account, "DELETE", "/me");
   await phone.seed({ dogs: [buildDog()] });
+  await page.getByRole("button", { name: "Erase from this phone" }).click();
+  await confirmDialog(page, "Erase it and start again");
+  await expect.poll(() => device.listDatabaseNames()).toEqual([]);
+});
+
+test("signing out of a deleted account erases its copy", async ({ phone }) => {
+  const { page, device, account } = phone;
+  await callApi(account, "DELETE", "/me");
+  await phone.seed({ dogs: [buildDog()] });
+  await expect(page.getByText("Your account has been deleted")).toBeVisible();
+  await openSettingsRow(page, "Sign out");
+  await confirmDialog(page, "Erase it and start again");
+  await expect.poll(() => device.listDatabaseNames()).toEqual([]);
+});
+
+test("signing in again after a deletion starts a new account", async ({ phone }) => {
+  const { page, device, account } = phone;
+  await callApi(account, "DELETE", "/me");
+  await phone.seed({ dogs: [buildDog()] });
+  await openSettingsRow(page, "Backup");
   await page.getByRole("button", { name: "Sign in again" }).click();
   await page.getByRole("button", { name: "Send code" }).click();
   await expect(page.getByRole("textbox", { name: "Code" })).toBeVisible();

@@ -22,8 +22,9 @@ export async function startSession(services: Services, credentials: Credentials)
   const syncStatus = createStore(() => INITIAL_SYNC_STATUS);
   api.use({
     onError({ error }) {
-      if (error instanceof ApiError && error.isUnauthorized)
-        syncStatus.setState({ isTokenExpired: true });
+      if (!(error instanceof ApiError) || !error.isUnauthorized) return;
+      const isAccountDeleted = error.code === "account_deleted";
+      syncStatus.setState({ isTokenExpired: true, isAccountDeleted });
     },
   });
   const sync = createSyncEngine({

@@ -30,6 +30,10 @@ class UnauthorizedError(ApiError):
         self.headers["WWW-Authenticate"] = "Bearer"
 
 
+class AccountDeletedError(UnauthorizedError):
+    default_code = "account_deleted"
+
+
 class ForbiddenError(ApiError):
     status_code = 403
     default_code = "forbidden"

@@ -37,3 +37,10 @@ async def test_signing_up_again_starts_empty(alice, sign_in):
     await alice.create_dog()
     await alice.request("DELETE", "/me")
     assert (await (await sign_in("alice")).pull())["dogs"] == []
+
+
+async def test_other_devices_are_told_that_the_account_was_deleted(alice, sign_in):
+    second_device = await sign_in("alice")
+    await alice.request("DELETE", "/me")
+    await sign_in("alice")
+    assert (await second_device.request("GET", "/sync")).json()["code"] == "account_deleted"

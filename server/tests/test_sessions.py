@@ -9,6 +9,11 @@ async def test_sign_out_revokes_the_token(alice):
     assert (await alice.request("GET", "/sync")).status_code == 401
 
 
+async def test_revoked_token_is_not_reported_as_a_deleted_account(alice):
+    await alice.request("POST", "/auth/sign-out")
+    assert (await alice.request("GET", "/sync")).json()["code"] == "unauthorized"
+
+
 async def test_sign_out_keeps_other_devices_signed_in(alice, sign_in):
     second_device = await sign_in("alice")
     await alice.request("POST", "/auth/sign-out")

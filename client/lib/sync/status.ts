@@ -8,6 +8,8 @@ export interface SyncStatus {
   isOffline: boolean;
   /** Whether the server has refused the token. Nothing is sent until the user signs in again. */
   isTokenExpired: boolean;
+  /** Whether the token was refused because its account no longer exists. */
+  isAccountDeleted: boolean;
   /** Why the last run was incomplete, in the user's words. */
   errorMessage: string | null;
   /** The reason for each refused change, by change id. */
@@ -21,6 +23,7 @@ export const INITIAL_SYNC_STATUS: SyncStatus = {
   isSyncing: false,
   isOffline: false,
   isTokenExpired: false,
+  isAccountDeleted: false,
   errorMessage: null,
   failures: {},
   pullProgress: null,

@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from spoorline.auth.models import AuthSession
 from spoorline.clock import MS_PER_DAY, MS_PER_SECOND, get_now_ms
-from spoorline.errors import UnauthorizedError
+from spoorline.errors import AccountDeletedError, UnauthorizedError
 from spoorline.events.bus import EventBus
 from spoorline.settings import Settings
 from spoorline.users.models import User
@@ -41,16 +41,20 @@ def issue_token(session: AsyncSession, settings: Settings, *, user_id: UUID) -> 
 
 
 def encode_token(settings: Settings, auth_session: AuthSession) -> str:
-    claims = {"jti": str(auth_session.id), "exp": auth_session.expires_at // MS_PER_SECOND}
+    claims = {
+        "jti": str(auth_session.id),
+        "sub": str(auth_session.user_id),
+        "exp": auth_session.expires_at // MS_PER_SECOND,
+    }
     return jwt.encode(claims, _load_key(settings.jwt_secret))
 
 
 async def authenticate_token(session: AsyncSession, settings: Settings, *, token: str) -> Caller:
-    auth_session_id = _decode_session_id(token, settings.jwt_secret)
+    auth_session_id, user_id = _decode_token(token, settings.jwt_secret)
     parameters = {"auth_session_id": auth_session_id, "now": get_now_ms()}
     row = (await session.execute(CALLER_QUERY, parameters)).first()
     if row is None:
-        raise UnauthorizedError
+        raise UnauthorizedError if await session.get(User, user_id) else AccountDeletedError
     return Caller(user_id=row.id, auth_session_id=auth_session_id, last_revision=row.last_revision)
 
 
@@ -60,12 +64,16 @@ async def revoke_session(session: AsyncSession, event_bus: EventBus, *, caller: 
 
 
 @lru_cache(maxsize=DECODED_TOKEN_CACHE_SIZE)
-def _decode_session_id(token: str, secret: SecretStr) -> UUID:
-    """Caches only the signature check. `CALLER_QUERY` checks expiry and revocation every time."""
+def _decode_token(token: str, secret: SecretStr) -> tuple[UUID, UUID]:
+    """Returns the session id and the user id.
+
+    Only the signature check is cached. `CALLER_QUERY` checks expiry and revocation every time.
+    """
     try:
-        return UUID(jwt.decode(token, _load_key(secret), options={"require": ["jti"]})["jti"])
+        claims = jwt.decode(token, _load_key(secret), options={"require": ["jti", "sub"]})
     except jwt.InvalidTokenError as error:
         raise UnauthorizedError from error
+    return UUID(claims["jti"]), UUID(claims["sub"])
 
 
 def _load_key(secret: SecretStr) -> jwt.Key:
