@@ -85,7 +85,15 @@ test("a friend's trails and walks", async ({ phone, openPhone, capture }) => {
   });
   const track = buildTrack({ type: "hoof", bloodMl: null, layWeather: buildWeather() });
   const tracks = [hiddenTrack, track];
-  const walks = [buildWalk(hiddenTrack, dog, { outcome: "broken_off" }), buildWalk(track, dog)];
+  const walks = [
+    buildWalk(hiddenTrack, dog, {
+      outcome: "broken_off",
+      events: [
+        { id: crypto.randomUUID(), kind: "put_back", t: hiddenTrack.laidEnd + 20 * MS_PER_HOUR },
+      ],
+    }),
+    buildWalk(track, dog),
+  ];
   const friend = await openPhone({
     displayName: LONG_NAME,
     records: { dogs: [dog], tracks, walks },

@@ -34,6 +34,14 @@ export const PostCard = memo(function PostCard({ post, isOwn, now }: PostCardPro
   const facts = [`Trail age ${formatAge(post.ageH)}`];
   // The distance walked would tell a handler where a blind trail ends.
   if (!isHidden) facts.push(formatDistance(post.distanceM, units));
+  // "Not found, put back twice" does not fit beside the ring on a small phone.
+  const hasLongOutcome = post.putBackCount > 0;
+  const badges = (
+    <View style={[styles.badges, hasLongOutcome && styles.badgesBelow]}>
+      <OutcomeBadge outcome={post.outcome} putBackCount={post.putBackCount} />
+      <Badge label={TRACK_TYPE_LABELS[post.type]} icon={post.type} />
+    </View>
+  );
 
   return (
     <Card
@@ -78,16 +86,11 @@ export const PostCard = memo(function PostCard({ post, isOwn, now }: PostCardPro
           <AppText variant="small" color="textSecondary">
             {facts.join(" · ")}
           </AppText>
-          <View style={styles.badges}>
-            <OutcomeBadge outcome={post.outcome} />
-            {post.putBackCount > 0 && (
-              <Badge label={`Put back ${post.putBackCount}×`} icon="rotate-ccw" />
-            )}
-            <Badge label={TRACK_TYPE_LABELS[post.type]} icon={post.type} />
-          </View>
+          {!hasLongOutcome && badges}
         </View>
         <HeldRing heldPct={hasGpsFigures(post) ? post.heldPct : null} />
       </View>
+      {hasLongOutcome && badges}
     </Card>
   );
 });
@@ -107,4 +110,5 @@ const styles = StyleSheet.create({
   map: { height: 170, borderWidth: StyleSheet.hairlineWidth, borderRadius: RADIUS.md },
   mapBadge: { position: "absolute", top: SPACING.sm, left: SPACING.sm },
   badges: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.xs, marginTop: SPACING.sm },
+  badgesBelow: { marginTop: 0, paddingHorizontal: SPACING.sm },
 });
