@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { Card } from "@/components/Card";
 import { type Figure, FigureRow } from "@/components/FigureRow";
 import { Notice } from "@/components/Notice";
+import { StartNote } from "@/components/tracks/StartNote";
 import { TrackMap } from "@/components/tracks/TrackMap";
 import { useUnits } from "@/hooks/useUnits";
 import type { TrackDraft } from "@/lib/files/import/trackImport";
@@ -50,7 +51,7 @@ export function TrackImportPreview({ draft, isHidden }: TrackImportPreviewProps)
           <FigureRow figures={figures} valueVariant="bodyStrong" />
         </Card>
       )}
-      {track.startNote && <Notice icon="map-pin" title="At the start" message={track.startNote} />}
+      <StartNote text={track.startNote} />
       {!isHidden && markerMessage !== "" && <Notice tone="neutral" message={markerMessage} />}
     </>
   );

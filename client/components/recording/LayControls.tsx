@@ -9,7 +9,7 @@ import { useTheme } from "@/contexts/ThemeContext";
 import { useRecorder } from "@/hooks/recording/useRecorder";
 import type { TouchLock } from "@/hooks/recording/useTouchLock";
 import type { Marker, MarkerKind } from "@/lib/domain/records";
-import { MARKER_KIND_LABELS } from "@/lib/format/labels";
+import { formatMarkerTitle, MARKER_KIND_LABELS } from "@/lib/format/labels";
 
 import { GloveButton, tileStyles } from "./GloveButton";
 import { HoldButton } from "./HoldButton";
@@ -56,11 +56,7 @@ export function LayControls({ markers, touchLock }: LayControlsProps): ReactElem
       <LiveStatusRow
         icon="map-pin"
         leading={lastMarker && <MarkerIcon kind={lastMarker.kind} size={32} />}
-        title={
-          lastMarker
-            ? `${lastMarker.seq}. ${MARKER_KIND_LABELS[lastMarker.kind]}`
-            : "No markers yet"
-        }
+        title={lastMarker ? formatMarkerTitle(lastMarker) : "No markers yet"}
         subtitle={hint ?? (lastMarker ? lastMarker.note : "Tap one to place it where you stand.")}
       >
         {lastMarker && !isLocked && (

@@ -6,7 +6,7 @@ import { TextField } from "@/components/TextField";
 import { useRecorder } from "@/hooks/recording/useRecorder";
 import { MAX_NOTES_LENGTH } from "@/lib/domain/limits";
 import type { Marker } from "@/lib/domain/records";
-import { MARKER_KIND_LABELS } from "@/lib/format/labels";
+import { formatMarkerTitle } from "@/lib/format/labels";
 import { cleanText } from "@/lib/forms/fields";
 
 interface MarkerNoteSheetProps {
@@ -23,7 +23,7 @@ export function MarkerNoteSheet({ marker, onClose }: MarkerNoteSheetProps): Reac
   }
 
   return (
-    <Sheet isOpen title={`${marker.seq}. ${MARKER_KIND_LABELS[marker.kind]}`} onClose={onClose}>
+    <Sheet isOpen title={formatMarkerTitle(marker)} onClose={onClose}>
       <TextField
         label="Note"
         placeholder="Under the big spruce"

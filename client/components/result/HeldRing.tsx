@@ -1,11 +1,10 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { formatNumber, formatPercent } from "@/lib/format/units";
+import { formatNumber, formatPercent, NO_VALUE } from "@/lib/format/units";
 
 import { AppText } from "@/components/AppText";
 import { ProgressRing } from "@/components/ProgressRing";
-import { NO_VALUE } from "./ResultFigures";
 
 interface HeldRingProps {
   /** Null when there is no recording to judge the dog by. */

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 
 import { useUnits } from "@/hooks/useUnits";
 import type { Metrics } from "@/lib/domain/records";
-import { formatNumber, getShortDistanceFigure } from "@/lib/format/units";
+import { formatNumber, getShortDistanceFigure, NO_VALUE } from "@/lib/format/units";
 
 import { type Figure, FigureRow } from "@/components/FigureRow";
 
@@ -13,8 +13,6 @@ interface ResultFiguresProps {
   /** The last figure of the row. */
   lastFigure: Figure;
 }
-
-export const NO_VALUE = "–";
 
 export function ResultFigures({ metrics, isScored, lastFigure }: ResultFiguresProps): ReactElement {
   const units = useUnits();

@@ -5,6 +5,7 @@ import { SPACING } from "@/constants/theme";
 import { getClosedOutcome } from "@/lib/domain/walkFacts";
 import { countPutBacks, TRACK_TYPE_LABELS } from "@/lib/format/labels";
 import { formatDateTime } from "@/lib/format/time";
+import { NO_VALUE } from "@/lib/format/units";
 import { countWorkedMarkers } from "@/lib/result/markerStatus";
 import { hasUsableFixes } from "@/lib/result/recordingFaults";
 
@@ -12,7 +13,7 @@ import { AppText } from "../AppText";
 import { Badge } from "../Badge";
 import { OutcomeBadge } from "../OutcomeBadge";
 import { HeldRing } from "./HeldRing";
-import { NO_VALUE, ResultFigures } from "./ResultFigures";
+import { ResultFigures } from "./ResultFigures";
 import type { ResultProps } from "./types";
 
 interface ResultHeaderProps extends ResultProps {

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { SPACING } from "@/constants/theme";
 import { useUnits } from "@/hooks/useUnits";
 import { formatStopwatch, getAgeFigure } from "@/lib/format/time";
-import { formatDistance, getDistanceFigure } from "@/lib/format/units";
+import { formatDistance, getDistanceFigure, NO_VALUE } from "@/lib/format/units";
 import { describeBlindness, describeScoring } from "@/lib/result/descriptions";
 import { hasUsableFixes } from "@/lib/result/recordingFaults";
 
@@ -13,7 +13,6 @@ import { Badge } from "@/components/Badge";
 import { Card } from "@/components/Card";
 import { FigureRow } from "@/components/FigureRow";
 import { SyncBadge } from "@/components/sync/SyncBadge";
-import { NO_VALUE } from "./ResultFigures";
 import type { ResultProps } from "./types";
 
 export function WalkFacts({ track, walk, analysis, editing }: ResultProps): ReactElement {

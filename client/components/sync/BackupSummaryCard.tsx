@@ -9,7 +9,7 @@ import { RADIUS, SIZE, SPACING } from "@/constants/theme";
 import { TONE_COLORS } from "@/constants/tones";
 import { useTheme } from "@/contexts/ThemeContext";
 import { useLocalQuery } from "@/hooks/data/useLocalQuery";
-import { formatNumber } from "@/lib/format/units";
+import { formatNumber, NO_VALUE } from "@/lib/format/units";
 import { countRecords } from "@/lib/storage/periodTotals";
 import type { BackupState, SyncStatus } from "@/lib/sync/status";
 
@@ -57,8 +57,8 @@ export function BackupSummaryCard({
       </View>
       <FigureRow
         figures={[
-          { label: "Trails", value: counts ? formatNumber(counts.trackCount) : "–" },
-          { label: "Walks", value: counts ? formatNumber(counts.walkCount) : "–" },
+          { label: "Trails", value: counts ? formatNumber(counts.trackCount) : NO_VALUE },
+          { label: "Walks", value: counts ? formatNumber(counts.walkCount) : NO_VALUE },
           { label: "Unsent", value: formatNumber(unsentCount) },
         ]}
       />

@@ -4,7 +4,7 @@ import { ListGroup } from "@/components/ListGroup";
 import { ListRow } from "@/components/ListRow";
 import { MarkerIcon } from "@/components/MarkerIcon";
 import type { Marker } from "@/lib/domain/records";
-import { MARKER_KIND_LABELS } from "@/lib/format/labels";
+import { formatMarkerTitle } from "@/lib/format/labels";
 
 interface MarkerListProps {
   markers: readonly Marker[];
@@ -22,7 +22,7 @@ export function MarkerList({ markers }: MarkerListProps): ReactElement {
         <ListRow
           key={marker.id}
           leading={<MarkerIcon kind={marker.kind} />}
-          title={`${marker.seq}. ${MARKER_KIND_LABELS[marker.kind]}`}
+          title={formatMarkerTitle(marker)}
           subtitle={marker.note ?? undefined}
         />
       ))}

@@ -11,7 +11,7 @@ import { useLocalQuery } from "@/hooks/data/useLocalQuery";
 import { useUnits } from "@/hooks/useUnits";
 import type { EpochMs, TimeRange } from "@/lib/domain/geometry";
 import { formatMonth } from "@/lib/format/time";
-import { formatDistance, formatNumber } from "@/lib/format/units";
+import { formatDistance, formatNumber, getPercentFigure } from "@/lib/format/units";
 import { getPeriodTotals } from "@/lib/storage/periodTotals";
 
 import { ContourLines } from "./ContourLines";
@@ -37,7 +37,7 @@ function MonthFigures({ now }: Pick<TracksHeaderProps, "now">): ReactElement {
   const { data: totals } = useLocalQuery(["periodTotals", month], (database) =>
     getPeriodTotals(database, month),
   );
-  const meanHeldPct = totals?.meanHeldPct ?? null;
+
   return (
     <View style={styles.month}>
       <AppText variant="smallStrong" color="action">
@@ -49,9 +49,7 @@ function MonthFigures({ now }: Pick<TracksHeaderProps, "now">): ReactElement {
         figures={[
           { label: "Walks", value: formatNumber(totals?.walkCount ?? 0) },
           { label: "Found", value: formatNumber(totals?.foundCount ?? 0) },
-          meanHeldPct === null
-            ? { label: "Mean held", value: "–" }
-            : { label: "Mean held", value: formatNumber(meanHeldPct), unit: "%" },
+          { label: "Mean held", ...getPercentFigure(totals?.meanHeldPct ?? null) },
         ]}
       />
     </View>

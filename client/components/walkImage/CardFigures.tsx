@@ -3,7 +3,6 @@ import { StyleSheet, View } from "react-native";
 
 import type { Figure } from "@/components/FigureRow";
 import { Icon } from "@/components/icons/Icon";
-import { NO_VALUE } from "@/components/result/ResultFigures";
 import { SPACING } from "@/constants/theme";
 import { useTheme } from "@/contexts/ThemeContext";
 import type { WalkRecords } from "@/hooks/result/useWalkRecords";
@@ -16,6 +15,7 @@ import {
   formatWindSpeed,
   getDistanceFigure,
   getShortDistanceFigure,
+  NO_VALUE,
 } from "@/lib/format/units";
 
 import { CardText } from "./CardText";

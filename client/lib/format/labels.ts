@@ -1,4 +1,4 @@
-import type { MarkerKind, Outcome, TrackType, WalkEvent } from "@/lib/domain/records";
+import type { Marker, MarkerKind, Outcome, TrackType, WalkEvent } from "@/lib/domain/records";
 
 import { formatNumber } from "./units";
 
@@ -40,6 +40,11 @@ export function formatCount(count: number, noun: string): string {
 
 export function countPutBacks(events: readonly WalkEvent[]): number {
   return events.filter((event) => event.kind === "put_back").length;
+}
+
+/** "3. Wound bed". */
+export function formatMarkerTitle({ seq, kind }: Pick<Marker, "seq" | "kind">): string {
+  return `${seq}. ${MARKER_KIND_LABELS[kind]}`;
 }
 
 /** "Found" or "Found, put back twice". */

@@ -3,9 +3,13 @@ import { type ProgressSeries, TREND_WINDOW_WALK_COUNT } from "@/lib/analysis/pro
 import type { Units } from "@/lib/domain/records";
 
 import { formatCount } from "./labels";
-import { formatNumber, formatPercent, formatShortDistance, getShortDistanceFigure } from "./units";
-
-const NO_VALUE = "–";
+import {
+  formatPercent,
+  formatShortDistance,
+  getPercentFigure,
+  getShortDistanceFigure,
+  NO_VALUE,
+} from "./units";
 
 export const METRIC_LABELS: Record<ProgressMetric, { short: string; long: string }> = {
   heldPct: { short: "Held", long: "Share of the trail held" },
@@ -26,7 +30,7 @@ export function getMetricFigure(
 ): { value: string; unit?: string } {
   if (value === null) return { value: NO_VALUE };
   if (metric === "maxDevM") return getShortDistanceFigure(value, units);
-  return { value: formatNumber(value), unit: "%" };
+  return getPercentFigure(value);
 }
 
 export function formatAgeBand(minAgeH: number, maxAgeH: number | null): string {

@@ -10,6 +10,9 @@ const MPH_PER_MPS = 3600 / METRES_PER_MILE;
 /** Handlers speak of a "1,200 m trail", so short units run well past a kilometre. */
 const LONG_DISTANCE_THRESHOLD_M = 3000;
 
+/** Shown in place of a value that is unknown. */
+export const NO_VALUE = "–";
+
 export interface Quantity {
   value: string;
   unit: string;
@@ -28,6 +31,10 @@ export function formatNumber(value: number, maxFractionDigits: 0 | 1 | 2 = 0): s
 
 export function formatPercent(percent: number): string {
   return `${formatNumber(percent)}%`;
+}
+
+export function getPercentFigure(percent: number | null): { value: string; unit?: string } {
+  return percent === null ? { value: NO_VALUE } : { value: formatNumber(percent), unit: "%" };
 }
 
 export function formatQuantity({ value, unit }: Quantity): string {

@@ -9,6 +9,7 @@ import { Section } from "@/components/Section";
 import { CopyTrackButton } from "@/components/social/CopyTrackButton";
 import { SharedRecordLoader } from "@/components/social/SharedRecordLoader";
 import { MarkerList } from "@/components/tracks/MarkerList";
+import { StartNote } from "@/components/tracks/StartNote";
 import { TrackFigures } from "@/components/tracks/TrackFigures";
 import { TrackMap } from "@/components/tracks/TrackMap";
 import { WeatherCard } from "@/components/WeatherCard";
@@ -52,7 +53,7 @@ function FriendTrackDetail({ userId, friendTrack }: FriendTrackDetailProps): Rea
         <Badge label={TRACK_TYPE_LABELS[track.type]} icon={track.type} tone="accent" />
       </View>
       <TrackFigures track={track} isWalked={false} />
-      {track.startNote && <Notice icon="map-pin" title="At the start" message={track.startNote} />}
+      <StartNote text={track.startNote} />
       {track.hidden && (
         <Notice
           tone="neutral"

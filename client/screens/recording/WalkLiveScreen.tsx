@@ -9,7 +9,7 @@ import { useWalkLayers } from "@/hooks/recording/useWalkLayers";
 import { useNow } from "@/hooks/useNow";
 import { useUnits } from "@/hooks/useUnits";
 import { MS_PER_SECOND } from "@/lib/domain/time";
-import { getSpeedFigure } from "@/lib/format/units";
+import { getSpeedFigure, NO_VALUE } from "@/lib/format/units";
 import { isSignalUsable } from "@/lib/recording/gpsQuality";
 import type { LiveRecording } from "@/lib/recording/state";
 import type { WalkSettings } from "@/lib/recording/types";
@@ -27,7 +27,7 @@ function WalkLive({ live, settings }: WalkLiveProps): ReactElement {
   const layers = useWalkLayers(track, settings.corridorM, live.polylines);
   const now = useNow(MS_PER_SECOND);
   const isSpeedKnown = useRecorderState(({ signal }) => isSignalUsable(signal, now));
-  const speed = isSpeedKnown ? getSpeedFigure(live.speedMps, units) : { value: "–" };
+  const speed = isSpeedKnown ? getSpeedFigure(live.speedMps, units) : { value: NO_VALUE };
   const mapSummary = track?.hidden
     ? "Map with the start and your walk so far. The trail is hidden."
     : "Map of the trail and your walk so far.";

@@ -2,12 +2,12 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
-import { Notice } from "@/components/Notice";
 import { AccessNotice } from "@/components/recording/AccessNotice";
 import { GpsPill } from "@/components/recording/GpsPill";
 import { RecordLoader } from "@/components/RecordLoader";
 import { Screen } from "@/components/Screen";
 import { CompassDial } from "@/components/tracks/CompassDial";
+import { StartNote } from "@/components/tracks/StartNote";
 import { SPACING } from "@/constants/theme";
 import { useTrackSummary } from "@/hooks/data/records";
 import { useLocationAccess } from "@/hooks/recording/useLocationAccess";
@@ -53,7 +53,7 @@ function StartFinder({ track }: { track: TrackSummary }): ReactElement {
           </AppText>
         </View>
       </View>
-      {track.startNote && <Notice icon="map-pin" title="At the start" message={track.startNote} />}
+      <StartNote text={track.startNote} />
       <AppText variant="caption" color="textSecondary" align="center">
         {guidance && headingDeg === null
           ? "There is no compass reading, so north is at the top."
