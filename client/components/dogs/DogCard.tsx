@@ -19,7 +19,7 @@ import { getMetricFigure } from "@/lib/format/progress";
 import { formatDate } from "@/lib/format/time";
 import { formatNumber } from "@/lib/format/units";
 
-import { DogAvatar } from "./DogAvatar";
+import { DogAvatar } from "@/components/DogAvatar";
 
 interface DogCardProps {
   dog: Dog;

@@ -3,8 +3,8 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
+import { ContourLines } from "@/components/icons/ContourLines";
 import { Icon } from "@/components/icons/Icon";
-import { ContourLines } from "@/components/tracks/ContourLines";
 import { BRAND, RADIUS, SPACING } from "@/constants/theme";
 import { useServices } from "@/contexts/ServicesContext";
 import { FixedTheme } from "@/contexts/ThemeContext";

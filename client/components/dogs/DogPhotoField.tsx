@@ -11,7 +11,7 @@ import type { Dog } from "@/lib/domain/records";
 import type { DogFormInput, DogFormValues } from "@/lib/forms/dogForm";
 import { toJpegDataUri } from "@/lib/storage/photos";
 
-import { DogPortrait } from "./DogPortrait";
+import { DogPortrait } from "@/components/DogPortrait";
 
 interface DogPhotoFieldProps {
   control: Control<DogFormInput, unknown, DogFormValues>;

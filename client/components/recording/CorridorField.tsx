@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 
+import { CorridorStepper } from "@/components/CorridorStepper";
 import { Field } from "@/components/Field";
-import { CorridorStepper } from "@/components/settings/CorridorStepper";
 
 interface CorridorFieldProps {
   corridorM: number;

@@ -14,7 +14,7 @@ import { IconButton } from "@/components/IconButton";
 import { ListGroup } from "@/components/ListGroup";
 import { EVENT_ICONS } from "@/components/map/Pin";
 import { PinDisc } from "@/components/map/PinDisc";
-import { SplitRow } from "./SplitRow";
+import { SplitRow } from "@/components/SplitRow";
 import type { ResultProps, WalkEditing } from "./types";
 
 interface EventButtonsProps extends Pick<ResultProps, "replay"> {

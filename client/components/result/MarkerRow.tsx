@@ -18,7 +18,7 @@ import { Badge, type BadgeProps } from "@/components/Badge";
 import { VERDICT_ICONS } from "@/components/map/PinLabel";
 import { MarkerIcon } from "@/components/MarkerIcon";
 import { Touchable } from "@/components/Touchable";
-import { SplitRow } from "./SplitRow";
+import { SplitRow } from "@/components/SplitRow";
 import type { ResultProps } from "./types";
 
 interface MarkerRowProps extends ResultProps {

@@ -7,7 +7,7 @@ import { rescoreWalk } from "@/lib/result/walkEdits";
 import { updateWalk } from "@/lib/storage/walks";
 
 import { ActionSheet } from "@/components/ActionSheet";
-import { DogAvatar } from "@/components/dogs/DogAvatar";
+import { DogAvatar } from "@/components/DogAvatar";
 import type { SheetProps } from "@/components/Sheet";
 
 interface MoveWalkSheetProps extends Pick<SheetProps, "isOpen" | "onClose"> {

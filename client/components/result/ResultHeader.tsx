@@ -12,7 +12,7 @@ import { hasUsableFixes } from "@/lib/result/recordingFaults";
 import { AppText } from "../AppText";
 import { Badge } from "../Badge";
 import { OutcomeBadge } from "../OutcomeBadge";
-import { HeldRing } from "./HeldRing";
+import { HeldRing } from "@/components/HeldRing";
 import { ResultFigures } from "./ResultFigures";
 import type { ResultProps } from "./types";
 

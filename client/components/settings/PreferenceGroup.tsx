@@ -10,7 +10,7 @@ import { useAppearance } from "@/contexts/ThemeContext";
 import { useLocalMutation } from "@/hooks/data/useLocalMutation";
 import { updateUser } from "@/lib/storage/user";
 
-import { CorridorStepper } from "./CorridorStepper";
+import { CorridorStepper } from "@/components/CorridorStepper";
 import { UnitsControl } from "./UnitsControl";
 
 const APPEARANCE_OPTIONS = [

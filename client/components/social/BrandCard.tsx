@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { ContourLines } from "@/components/tracks/ContourLines";
+import { ContourLines } from "@/components/icons/ContourLines";
 import { BRAND, RADIUS, SPACING } from "@/constants/theme";
 import { FixedTheme } from "@/contexts/ThemeContext";
 

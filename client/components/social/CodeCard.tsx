@@ -3,7 +3,7 @@ import { StyleSheet, View, type ViewProps } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { BrandMark } from "@/components/icons/BrandMark";
-import { ContourLines } from "@/components/tracks/ContourLines";
+import { ContourLines } from "@/components/icons/ContourLines";
 import { BRAND, RADIUS, SPACING } from "@/constants/theme";
 import { FixedTheme } from "@/contexts/ThemeContext";
 import { type CodeLink, formatCode } from "@/lib/social/codes";

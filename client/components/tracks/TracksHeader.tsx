@@ -14,7 +14,7 @@ import { formatMonth } from "@/lib/format/time";
 import { formatDistance, formatNumber, getPercentFigure } from "@/lib/format/units";
 import { getPeriodTotals } from "@/lib/storage/periodTotals";
 
-import { ContourLines } from "./ContourLines";
+import { ContourLines } from "@/components/icons/ContourLines";
 
 interface TracksHeaderProps {
   now: EpochMs;

@@ -4,7 +4,7 @@ import { Image, StyleSheet, View } from "react-native";
 import type { TextVariant } from "@/components/AppText";
 import { Icon } from "@/components/icons/Icon";
 import { OUTCOME_STYLES } from "@/components/OutcomeBadge";
-import { HeldRing } from "@/components/result/HeldRing";
+import { HeldRing } from "@/components/HeldRing";
 import { RADIUS, SPACING } from "@/constants/theme";
 import { TONE_COLORS } from "@/constants/tones";
 import { useTheme } from "@/contexts/ThemeContext";

@@ -3,8 +3,8 @@ import { View } from "react-native";
 
 import { formatNumber, formatPercent, NO_VALUE } from "@/lib/format/units";
 
-import { AppText } from "@/components/AppText";
-import { ProgressRing } from "@/components/ProgressRing";
+import { AppText } from "./AppText";
+import { ProgressRing } from "./ProgressRing";
 
 interface HeldRingProps {
   /** Null when there is no recording to judge the dog by. */

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { SPACING } from "@/constants/theme";
 
-import { ListRow, type ListRowProps } from "@/components/ListRow";
+import { ListRow, type ListRowProps } from "./ListRow";
 
 interface SplitRowProps extends Omit<ListRowProps, "trailing"> {
   /** A control of its own. Screen readers cannot reach one that is nested in a pressable row. */

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 
-import { DistanceStepper } from "@/components/DistanceStepper";
 import { MAX_CORRIDOR_M, MIN_CORRIDOR_M } from "@/lib/domain/limits";
+import { DistanceStepper } from "./DistanceStepper";
 
 interface CorridorStepperProps {
   label: string;

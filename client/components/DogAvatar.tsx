@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 
-import { Avatar } from "@/components/Avatar";
+import { Avatar } from "./Avatar";
 import { useDogPhoto } from "@/hooks/data/useDogPhoto";
 
 import { DogPortrait } from "./DogPortrait";
