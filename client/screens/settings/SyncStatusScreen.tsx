@@ -7,6 +7,7 @@ import { ListRow } from "@/components/ListRow";
 import { Screen } from "@/components/Screen";
 import { SkeletonList } from "@/components/Skeleton";
 import { BackupSummaryCard } from "@/components/sync/BackupSummaryCard";
+import { ExpiredTokenNotice } from "@/components/sync/ExpiredTokenNotice";
 import { PullProgressCard } from "@/components/sync/PullProgressCard";
 import { UnsentRecordRow } from "@/components/sync/UnsentRecordRow";
 import { useSession } from "@/contexts/SessionContext";
@@ -16,7 +17,6 @@ import { formatDateTime } from "@/lib/format/time";
 import { formatNumber } from "@/lib/format/units";
 import { listUnsentRecords, type UnsentRecord } from "@/lib/storage/unsentRecords";
 import { getBackupState, type SyncStatus } from "@/lib/sync/status";
-import type { ScreenProps } from "@/navigation/types";
 
 interface RecordGroupProps {
   title: string;
@@ -45,7 +45,7 @@ function RecordGroup({ title, records, status }: RecordGroupProps): ReactElement
   );
 }
 
-export function SyncStatusScreen({ navigation }: ScreenProps<"SyncStatus">): ReactElement {
+export function SyncStatusScreen(): ReactElement {
   const { sync } = useSession();
   const status = useSyncStatus((current) => current);
   const { data: records, error, refetch } = useLocalQuery(["unsentRecords"], listUnsentRecords);
@@ -63,7 +63,7 @@ export function SyncStatusScreen({ navigation }: ScreenProps<"SyncStatus">): Rea
     getBackupState(record.changeIds, status).kind === "failed";
   const waitingRecords = records.filter((record) => !isFailed(record));
   const footer = status.isTokenExpired ? (
-    <Button label="Sign in again" onPress={() => navigation.navigate("Reauthenticate")} />
+    <ExpiredTokenNotice />
   ) : (
     <Button
       label={state.kind === "failed" ? "Retry" : "Sync now"}

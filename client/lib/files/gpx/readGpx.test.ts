@@ -78,7 +78,7 @@ describe("times", () => {
     expect((await readGpxText(withTime(time))).lines[0].points[0].t).toBe(TIME);
   });
 
-  test.each(["", "1970-01-01T00:00:00Z", "1901-12-13T20:45:52Z"])(
+  test.each(["", "1970-01-01T00:00:00Z", "1901-12-13T20:45:52Z", "9999-12-31T23:59:59Z"])(
     "reads %j as no time",
     async (time) => {
       expect((await readGpxText(withTime(time))).lines[0].points[0].t).toBeUndefined();

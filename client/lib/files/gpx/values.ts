@@ -8,6 +8,7 @@ export class GpxValueError extends Error {
 }
 
 const MAX_QUOTED_LENGTH = 40;
+const MAX_TIME = Date.UTC(2100, 0);
 const DECIMAL_PATTERN = /^[+-]?(?:\d+(?:[.,]\d*)?|[.,]\d+)(?:e[+-]?\d+)?$/i;
 const TIME_PATTERN =
   /^(\d{4}-?\d\d-?\d\d)(?:[T ]([\d:.,]+))? ?(?:Z|UTC|GMT)?([+-]\d\d(?::?\d\d)?)?$/i;
@@ -42,7 +43,7 @@ export function parseCoordinate(attributes: Record<string, string | undefined>):
 
 /**
  * Parses an ISO 8601 time; one with no zone is UTC, as GPX defines. Returns undefined for empty
- * text and for the placeholders (1970 and earlier) that devices write in place of no time.
+ * text and for the placeholders (1970 and earlier, or the far future) that devices write in place of no time.
  */
 export function parseTime(text: string): EpochMs | undefined {
   const trimmedText = text.trim();
@@ -54,5 +55,5 @@ export function parseTime(text: string): EpochMs | undefined {
       `the time ${quoteValue(trimmedText)}, which isn't written like 2026-05-31T14:05:00Z`,
     );
   }
-  return t > 0 ? t : undefined;
+  return t > 0 && t < MAX_TIME ? t : undefined;
 }
