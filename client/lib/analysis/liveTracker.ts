@@ -1,13 +1,16 @@
 import type { Fix, Point } from "@/lib/domain/geometry";
 
 import { createCoverage } from "./coverage";
-import { createJumpFilter } from "./jumpFilter";
+import { createJumpFilter, type JumpLimits } from "./jumpFilter";
 import { getSpeedMps, STATIONARY_SPEED_MPS } from "./motion";
 import { createOdometer } from "./odometer";
 import { buildTrail } from "./trail";
 
 /** The live speed spans this many fixes when the receiver reports none, to damp position noise. */
 const SPEED_WINDOW_FIX_COUNT = 5;
+
+/** Lower than the finished path's, because the live figures stall while the filter decides. */
+const JUMP_LIMITS: JumpLimits = { maxSpikeFixCount: 10, confirmationFixCount: 5 };
 
 export interface LiveFigures {
   distanceM: number;
@@ -35,7 +38,7 @@ export function createLiveTracker(target?: {
 }): LiveTracker {
   const trail = target && buildTrail(target.path);
   const coverage = trail && createCoverage(trail, target.corridorM);
-  const jumpFilter = createJumpFilter();
+  const jumpFilter = createJumpFilter(JUMP_LIMITS);
   const advanceOdometer = createOdometer();
   let recentFixes: Fix[] = [];
   let newestTime = -Infinity;

@@ -47,6 +47,7 @@ describe("jumps", () => {
     ["the second fix", 1, 1],
     ["one fix midway", 50, 1],
     ["eight fixes midway", 50, 8],
+    ["25 fixes midway", 50, 25],
     ["the last fix", 100, 1],
   ])("removes a spike in %s", (_, firstIndex, count) => {
     const path = buildPath(displaceFixes(FIXES, firstIndex, count, 90), START);
@@ -56,6 +57,26 @@ describe("jumps", () => {
 
   test("removes a displaced first fix after a signal loss", () => {
     const fixes = displaceFixes(FIXES, 70, 1, 90).filter((_, index) => index < 30 || index >= 70);
+    expect(getMaxEastM(buildPath(fixes, START))).toBeLessThan(0.1);
+  });
+
+  test("removes a run of displaced fixes at the start", () => {
+    expect(getMaxEastM(buildPath(displaceFixes(FIXES, 0, 8, 90), START))).toBeLessThan(0.1);
+  });
+
+  test("removes consecutive spikes in different directions", () => {
+    const fixes = displaceFixes(displaceFixes(FIXES, 50, 1, 90), 51, 1, -25);
+    expect(getMaxEastM(buildPath(fixes, START))).toBeLessThan(0.1);
+  });
+
+  test("removes a spike after a few missing fixes", () => {
+    const fixes = displaceFixes(FIXES, 55, 1, 60).toSpliced(50, 5);
+    expect(getMaxEastM(buildPath(fixes, START))).toBeLessThan(0.1);
+  });
+
+  test("removes a spike before a signal loss, when it lies near where the signal returns", () => {
+    const spike = { ...FIXES[20], ...toCoordinate([25, 80]) };
+    const fixes = FIXES.toSpliced(20, 60, spike);
     expect(getMaxEastM(buildPath(fixes, START))).toBeLessThan(0.1);
   });
 

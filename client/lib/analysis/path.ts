@@ -2,12 +2,14 @@ import type { EpochMs, Fix, Point, TimeRange } from "@/lib/domain/geometry";
 import { quantizePath } from "@/lib/domain/pathCodec";
 
 import { isUsableFix } from "./fixFilter";
-import { createJumpFilter } from "./jumpFilter";
+import { createJumpFilter, type JumpLimits } from "./jumpFilter";
 import { getIntervalS } from "./motion";
 import { getDistanceM } from "./projection";
 
 export const SAMPLE_INTERVAL_S = 2;
 const SAMPLE_DISTANCE_M = 3;
+
+const JUMP_LIMITS: JumpLimits = { maxSpikeFixCount: 30, confirmationFixCount: 30 };
 
 /** Of fixes with the same time, the first delivered is kept. */
 function sortByUniqueTime(fixes: readonly Fix[]): Fix[] {
@@ -17,7 +19,7 @@ function sortByUniqueTime(fixes: readonly Fix[]): Fix[] {
 }
 
 function removeJumps(fixes: readonly Fix[]): Fix[] {
-  const filter = createJumpFilter();
+  const filter = createJumpFilter(JUMP_LIMITS);
   const confirmed = fixes.flatMap((fix) => filter.addFix(fix));
   return confirmed.concat(filter.getUnconfirmedFixes());
 }
