@@ -21,6 +21,12 @@ test("slow wander adds nothing when the receiver reports no speed", () => {
   expect(getPathLengthM(buildPath(fixes, getRouteTime(0)))).toBe(0);
 });
 
+test("fast wander within the accuracy adds nothing when the receiver reports no speed", () => {
+  const wanderSteps = [4, -4, 4, -4].map((eastM) => ({ to: [eastM, 0], speedMps: 0.5 }));
+  const fixes = createRoute(wanderSteps, { accM: 9 }).map((fix) => ({ ...fix, speedMps: 0 }));
+  expect(getPathLengthM(buildPath(fixes, getRouteTime(0)))).toBe(0);
+});
+
 test("movement below the stationary speed counts once it exceeds any drift", () => {
   const lengthM = getPathLengthM(recordRoute([{ to: [0, 110] }], { speedMps: 0.2 }));
   expect(lengthM).toBeGreaterThan(100);
