@@ -35,7 +35,12 @@ async function recordFixes(
   await recorder.start(settings);
   const session = getSession(fixture);
   // Bypasses the simulated receiver, whose clock would follow a fix with a false time.
-  for (const fix of fixes) await recorder.handleFixes([fix]);
+  for (const [index, fix] of fixes.entries()) {
+    // A case has no delivery times, but a fix cannot be much newer than the one after it.
+    const deliveryTime = Math.min(fix.t, fixes[index + 1]?.t ?? fix.t);
+    if (deliveryTime > device.getTime()) device.setTime(deliveryTime);
+    await recorder.handleFixes([fix]);
+  }
   await recorder.stop();
   return session;
 }
