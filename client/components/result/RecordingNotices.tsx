@@ -2,8 +2,9 @@ import type { ReactElement } from "react";
 
 import { useUnits } from "@/hooks/useUnits";
 import { formatCount } from "@/lib/format/labels";
+import { formatDuration } from "@/lib/format/time";
 import { describeTrim } from "@/lib/result/descriptions";
-import { describeWalkGaps, hasUsableFixes } from "@/lib/result/recordingFaults";
+import { describeWalkGaps, getMissedStartS, hasUsableFixes } from "@/lib/result/recordingFaults";
 import { getTrimmableRange } from "@/lib/result/trimRange";
 
 import { Notice } from "../Notice";
@@ -40,9 +41,10 @@ function TrimNotice({ walk, analysis, editing }: ResultProps): ReactElement | nu
 
 /** Names what the recording, rather than the dog, did to the figures. */
 export function RecordingNotices(result: ResultProps): ReactElement {
-  const { analysis } = result;
+  const { walk, analysis } = result;
   const { walkGaps, trailGaps } = analysis;
   const units = useUnits();
+  const missedStartS = getMissedStartS(analysis, walk.trim?.start ?? walk.start);
   if (!hasUsableFixes(analysis)) {
     return (
       <Notice
@@ -56,6 +58,13 @@ export function RecordingNotices(result: ResultProps): ReactElement {
   return (
     <>
       <TrimNotice {...result} />
+      {missedStartS !== null && (
+        <Notice
+          tone="warning"
+          title="No GPS at the start"
+          message={`The first position came after ${formatDuration(missedStartS)}. The dog may have held more than the figures show.`}
+        />
+      )}
       {walkGaps.length > 0 && (
         <Notice
           tone="warning"

@@ -1,4 +1,4 @@
-import { min } from "d3-array";
+import { min, pairs } from "d3-array";
 
 import { type LegBoundary, measureTurn, type Turn } from "./legBoundaries";
 import { getIntervalS } from "./motion";
@@ -7,7 +7,7 @@ import type { Corner } from "./types";
 import type { LocatedSample, WalkContext } from "./walkContext";
 
 /** A walk approaches a corner within this radius, or within the corridor if that is wider. */
-const MIN_APPROACH_RADIUS_M = 15;
+const MIN_APPROACH_RADIUS_M = 20;
 
 /** The walk has taken the new leg once it is this far along it. */
 const NEW_LEG_DISTANCE_M = 10;
@@ -52,7 +52,8 @@ function measureCornerWork(context: WalkContext, turn: Turn, cornerM: number): C
 }
 
 export function buildCorners(context: WalkContext, boundaries: readonly LegBoundary[]): Corner[] {
-  const { trail } = context;
+  const { trail, samples } = context;
+  const gapSteps = pairs(samples).filter(([, to]) => to.isAfterGap);
   return boundaries.map(({ trailDistanceM, markerId }, index) => {
     const previousM = boundaries[index - 1]?.trailDistanceM ?? 0;
     const nextM = boundaries[index + 1]?.trailDistanceM ?? trail.lengthM;
@@ -62,6 +63,10 @@ export function buildCorners(context: WalkContext, boundaries: readonly LegBound
       trailDistanceM,
       markerId,
       turnDeg: turn.turnDeg,
+      isInWalkGap: gapSteps.some(
+        ([from, to]) =>
+          from.trailDistanceM <= trailDistanceM && trailDistanceM <= to.trailDistanceM,
+      ),
       ...measureCornerWork(context, turn, trailDistanceM),
     };
   });

@@ -5,8 +5,8 @@ import type { WalkContext } from "./walkContext";
 
 const MIN_LEG_LENGTH_M = 15;
 
-/** A turn is detected where the trail leaves a straight line by this much, at this angle or more. */
-const TURN_TOLERANCE_M = 8;
+/** The candidates for a turn are the vertices of the trail simplified to this tolerance. */
+const TURN_TOLERANCE_M = 2;
 const MIN_TURN_DEG = 40;
 
 /** The directions before and after a turn are measured over this length. */
@@ -37,13 +37,19 @@ export function measureTurn(trail: Trail, minM: number, apexM: number, maxM: num
   return { before, apex, turnDeg };
 }
 
+/** Position noise puts several candidates around one corner, of which the sharpest is kept. */
 function detectTurns(trail: Trail): LegBoundary[] {
-  return simplifyLine(trail.vertices, TURN_TOLERANCE_M)
-    .filter(
-      ({ distanceM }) =>
-        Math.abs(measureTurn(trail, 0, distanceM, trail.lengthM).turnDeg) >= MIN_TURN_DEG,
-    )
-    .map((vertex) => ({ trailDistanceM: vertex.distanceM, markerId: null }));
+  const turns: { trailDistanceM: number; angleDeg: number }[] = [];
+  for (const { distanceM } of simplifyLine(trail.vertices, TURN_TOLERANCE_M)) {
+    if (Math.min(distanceM, trail.lengthM - distanceM) < MIN_LEG_LENGTH_M) continue;
+    const angleDeg = Math.abs(measureTurn(trail, 0, distanceM, trail.lengthM).turnDeg);
+    if (angleDeg < MIN_TURN_DEG) continue;
+    const turn = { trailDistanceM: distanceM, angleDeg };
+    const previous = turns.at(-1);
+    if (!previous || distanceM - previous.trailDistanceM >= TURN_SPAN_M) turns.push(turn);
+    else if (angleDeg > previous.angleDeg) turns[turns.length - 1] = turn;
+  }
+  return turns.map(({ trailDistanceM }) => ({ trailDistanceM, markerId: null }));
 }
 
 /** Returns the trail's corner markers in trail order, or its detected turns when it has none. */

@@ -34,6 +34,12 @@ describe("legs", () => {
     expect(analyzeRoute(track, []).legs).toHaveLength(1);
   });
 
+  test("a sidestep of position drift beside a corner is not a second turn", () => {
+    const steps = [{ to: [0, 100] }, { to: [-9, 102] }, { to: [0, 120] }, { to: [120, 120] }];
+    const track = buildTrack({ path: recordRoute(steps), markerPlans: [] });
+    expect(analyzeRoute(track, []).legs).toHaveLength(2);
+  });
+
   test("each leg has its own held share", () => {
     const { legs } = analyzeRoute(TRACK, [{ to: [0, 45] }]);
     expect(legs.map((leg) => leg.heldPct)).toEqual([50, 0]);
@@ -87,6 +93,11 @@ describe("corners", () => {
     expect(analyzeRoute(TRACK, [{ to: [0, 170] }]).corners).toMatchObject([
       { overshootM: expect.closeTo(50, 0), timeToNewLegS: null },
     ]);
+  });
+
+  test("a walk that position error shifts 12 m on both axes still takes the corner", () => {
+    const fixes = createRoute([{ to: [12, 108] }, { to: [80, 108] }], { from: [12, 0] });
+    expect(analyzeFixes(TRACK, fixes).corners[0].timeToNewLegS).not.toBeNull();
   });
 
   test("a corner that the walk never came to has no figures", () => {

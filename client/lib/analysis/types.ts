@@ -114,6 +114,8 @@ export interface Corner extends Coordinate {
   markerId: string | null;
   /** From -180 to 180, positive to the right. */
   turnDeg: number;
+  /** Whether the walk passed the corner during a gap, so that its work there is unknown. */
+  isInWalkGap: boolean;
   /** When the walk arrived at the corner; null when it did not. */
   t: EpochMs | null;
   /** How far the walk continued in the old direction; null when it did not arrive. */

@@ -20,9 +20,12 @@ export const LEG_WIND_LABELS: Record<LegWind, string> = {
   cross_from_right: "Cross wind from the right",
 };
 
-/** Smaller distances are within the position error of a good fix. */
+/** A smaller drift is within the position error of a good fix. */
 const MIN_NAMED_DRIFT_M = 0.5;
-const MIN_NAMED_OVERSHOOT_M = 3;
+
+/** Under trees, position error alone gives overshoots and deviations of up to about these sizes. */
+const MIN_NAMED_OVERSHOOT_M = 10;
+const MAX_POSITION_ERROR_M = 20;
 
 /** "4 m left", or "On the trail". */
 export function describeDrift(driftM: number, units: Units): string {
@@ -31,12 +34,13 @@ export function describeDrift(driftM: number, units: Units): string {
 }
 
 export function describeExcursion(excursion: Excursion, units: Units): string {
-  const { trailDistanceM, durationS, hasReturned, isBesideTrailGap } = excursion;
+  const { trailDistanceM, durationS, maxDevM, hasReturned, isBesideTrailGap } = excursion;
   return [
     `At ${formatShortDistance(trailDistanceM, units)}`,
     formatDuration(durationS),
     hasReturned ? "came back" : "did not come back",
     ...(isBesideTrailGap ? ["trail not recorded here"] : []),
+    ...(maxDevM < MAX_POSITION_ERROR_M ? ["may be GPS error"] : []),
   ].join(" · ");
 }
 
@@ -47,11 +51,13 @@ export function describeLeg({ lengthM, bearingDeg, meanDriftM }: Leg, units: Uni
   return `${course} · mean drift ${describeDrift(meanDriftM, units)}`;
 }
 
-export function describeCorner({ overshootM, timeToNewLegS }: Corner, units: Units): string {
+export function describeCorner(corner: Corner, units: Units): string {
+  const { overshootM, timeToNewLegS, isInWalkGap } = corner;
+  if (isInWalkGap) return "No GPS at this corner";
   if (overshootM === null) return "The walk did not come to it";
   const overshoot =
     overshootM < MIN_NAMED_OVERSHOOT_M
-      ? "No overshoot"
+      ? "No clear overshoot"
       : `Overshot ${formatShortDistance(overshootM, units)}`;
   return timeToNewLegS === null
     ? `${overshoot} · new leg not taken`

@@ -1,7 +1,7 @@
 import { analyzeWalk } from "@/lib/analysis/walkAnalysis";
 
 import { buildDog, buildTrack, buildWalk, DEFAULT_STEPS } from "../../../dev/fixtures/records";
-import { describeWalkGaps, hasGapOnLeg } from "./recordingFaults";
+import { describeWalkGaps, getMissedStartS, hasGapOnLeg } from "./recordingFaults";
 
 const track = buildTrack();
 const walk = buildWalk(track, buildDog(), {
@@ -15,4 +15,13 @@ test("a gap is named by its duration and its position on the trail", () => {
 
 test("only the leg with the gap is flagged", () => {
   expect(analysis.legs.map((leg) => hasGapOnLeg(leg, analysis))).toEqual([true, false]);
+});
+
+test("a first fix 40 m along the trail is a missed start", () => {
+  const lateAnalysis = analyzeWalk(track, { ...walk, path: walk.path.slice(20) });
+  expect(getMissedStartS(lateAnalysis, walk.start)).toBe(40);
+});
+
+test("a late first fix at the trail's start misses nothing", () => {
+  expect(getMissedStartS(analysis, walk.start - 60_000)).toBeNull();
 });

@@ -1,6 +1,9 @@
 import { getSampleAtTime } from "@/lib/analysis/cursor";
+import { MAX_FIX_INTERVAL_MS } from "@/lib/analysis/gaps";
 import type { Gap, Leg, WalkAnalysis } from "@/lib/analysis/types";
+import type { EpochMs } from "@/lib/domain/geometry";
 import type { Units } from "@/lib/domain/records";
+import { MS_PER_SECOND } from "@/lib/domain/time";
 import { formatDuration } from "@/lib/format/time";
 import { formatShortDistance } from "@/lib/format/units";
 
@@ -9,6 +12,16 @@ type Recording = Pick<WalkAnalysis, "samples" | "walkGaps">;
 /** Whether there is enough of a recording to judge the dog by. */
 export function hasUsableFixes({ samples }: Pick<WalkAnalysis, "samples">): boolean {
   return samples.length > 1;
+}
+
+/** The seconds without a fix after `start`, or null if they cost the walk none of the trail. */
+export function getMissedStartS(
+  { samples, corridorM }: Pick<WalkAnalysis, "samples" | "corridorM">,
+  start: EpochMs,
+): number | null {
+  const first = samples.at(0);
+  if (!first || first.t - start <= MAX_FIX_INTERVAL_MS) return null;
+  return first.trailDistanceM > corridorM ? (first.t - start) / MS_PER_SECOND : null;
 }
 
 function getGapTrailDistancesM(gap: Gap, { samples }: Recording): number[] {
