@@ -1,5 +1,6 @@
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 
+import { useCollapsedRows } from "@/hooks/useCollapsedRows";
 import { useUnits } from "@/hooks/useUnits";
 import type { Excursion } from "@/lib/analysis/types";
 import { formatShortDistance } from "@/lib/format/units";
@@ -19,8 +20,7 @@ export function ExcursionList({
   onSelect,
 }: ResultProps & ExcursionSelection): ReactElement {
   const units = useUnits();
-  const [isExpanded, setIsExpanded] = useState(false);
-  const shownExcursions = isExpanded ? excursions : excursions.slice(0, COLLAPSED_ROW_COUNT);
+  const { shownItems, showAllRow } = useCollapsedRows(excursions, COLLAPSED_ROW_COUNT);
 
   function toggleSelection({ start, peak }: Excursion): void {
     onSelect(start === selectedStart ? null : start);
@@ -36,7 +36,7 @@ export function ExcursionList({
           subtitle={`${formatShortDistance(corridorM, units)} on each side of the trail`}
         />
       )}
-      {shownExcursions.map((excursion) => (
+      {shownItems.map((excursion) => (
         <ListRow
           key={excursion.start}
           icon={excursion.side === "left" ? "arrow-up-left" : "arrow-up-right"}
@@ -51,13 +51,7 @@ export function ExcursionList({
           onPress={() => toggleSelection(excursion)}
         />
       ))}
-      {shownExcursions.length < excursions.length && (
-        <ListRow
-          title={`Show all ${excursions.length}`}
-          trailing={<Icon name="chevron-down" color="textSecondary" />}
-          onPress={() => setIsExpanded(true)}
-        />
-      )}
+      {showAllRow}
     </ListGroup>
   );
 }

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { RADIUS, SPACING } from "@/constants/theme";
 import { useTheme } from "@/contexts/ThemeContext";
+import { useCollapsedRows } from "@/hooks/useCollapsedRows";
 import { useUnits } from "@/hooks/useUnits";
 import type { Corner, Leg } from "@/lib/analysis/types";
 import { formatPercent } from "@/lib/format/units";
@@ -26,6 +27,8 @@ interface LegRowProps {
 interface CornerRowProps extends Pick<ResultProps, "replay"> {
   corner: Corner;
 }
+
+const COLLAPSED_LEG_COUNT = 12;
 
 function LegRow({ leg, title, hasGap }: LegRowProps): ReactElement {
   const { colors } = useTheme();
@@ -74,6 +77,7 @@ function CornerRow({ corner, replay }: CornerRowProps): ReactElement {
 
 export function LegList({ analysis, replay }: ResultProps): ReactElement {
   const { legs, corners } = analysis;
+  const { shownItems, showAllRow } = useCollapsedRows(legs, COLLAPSED_LEG_COUNT);
   const hasWind = legs.some((leg) => leg.wind !== null);
   return (
     <ListGroup
@@ -84,7 +88,7 @@ export function LegList({ analysis, replay }: ResultProps): ReactElement {
           : undefined
       }
     >
-      {legs.map((leg, index) => [
+      {shownItems.map((leg, index) => [
         <LegRow
           key="leg"
           leg={leg}
@@ -95,6 +99,7 @@ export function LegList({ analysis, replay }: ResultProps): ReactElement {
           <CornerRow key="corner" corner={corners[index]} replay={replay} />
         ),
       ])}
+      {showAllRow}
     </ListGroup>
   );
 }
