@@ -1,6 +1,9 @@
-import type { SQLiteBindParams, SQLiteDatabase, SQLiteExecuteSyncResult } from "expo-sqlite";
-
-type ExecuteMethod = "executeSync" | "executeForRawResultSync";
+import type {
+  SQLiteBindParams,
+  SQLiteDatabase,
+  SQLiteExecuteSyncResult,
+  SQLiteStatement,
+} from "expo-sqlite";
 
 /** The part of a statement's result that Drizzle reads. */
 type StatementResult = Pick<
@@ -15,12 +18,11 @@ type StatementResult = Pick<
 export function createFinalizingClient(connection: SQLiteDatabase): SQLiteDatabase {
   function executeStatement(
     source: string,
-    method: ExecuteMethod,
-    params: SQLiteBindParams,
+    execute: (statement: SQLiteStatement) => StatementResult,
   ): StatementResult {
     const statement = connection.prepareSync(source);
     try {
-      const result = statement[method](params);
+      const result = execute(statement);
       const { changes, lastInsertRowId } = result;
       const rows: unknown[] = result.getAllSync();
       return {
@@ -37,9 +39,10 @@ export function createFinalizingClient(connection: SQLiteDatabase): SQLiteDataba
   // Drizzle calls no other method of its client.
   return {
     prepareSync: (source: string) => ({
-      executeSync: (params: SQLiteBindParams) => executeStatement(source, "executeSync", params),
+      executeSync: (params: SQLiteBindParams) =>
+        executeStatement(source, (statement) => statement.executeSync(params)),
       executeForRawResultSync: (params: SQLiteBindParams) =>
-        executeStatement(source, "executeForRawResultSync", params),
+        executeStatement(source, (statement) => statement.executeForRawResultSync(params)),
     }),
   } as unknown as SQLiteDatabase;
 }
