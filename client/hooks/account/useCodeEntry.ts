@@ -38,7 +38,6 @@ export function useCodeEntry(
   const [errorMessage, setErrorMessage] = useState<string>();
   const showError = (error: unknown): void => setErrorMessage(getSignInErrorMessage(error));
   const verification = useMutation({
-    networkMode: "always",
     mutationFn: async (digits: string) =>
       onVerified(await verifyCode(services, request.email, digits)),
     onError(error) {
