@@ -7,7 +7,10 @@ export interface TaskOptions {
 }
 
 /** Reports `fraction`, yields to the event loop so that the UI can update, and honours `signal`. */
-export async function passCheckpoint(options: TaskOptions, fraction: number): Promise<void> {
+export async function reportProgressAndYield(
+  options: TaskOptions,
+  fraction: number,
+): Promise<void> {
   options.onProgress?.(fraction);
   await new Promise((resolve) => setTimeout(resolve, 0));
   if (options.signal?.aborted) throw new CancelledError("The task's signal was aborted");

@@ -15,7 +15,7 @@ import { getWalk } from "@/lib/storage/walks";
 
 import { createFileStem } from "@/lib/files/fileNames";
 import { formatTrackGpx, formatWalkGpx } from "@/lib/files/gpx/writeGpx";
-import { passCheckpoint, type TaskOptions } from "@/lib/files/task";
+import { reportProgressAndYield, type TaskOptions } from "@/lib/files/task";
 import { ARCHIVE_README } from "./archiveReadme";
 import { formatDogLogCsv } from "./dogLog";
 import { formatWalkTitle } from "./textFiles";
@@ -82,7 +82,8 @@ export async function writeArchive(
   const recordCount = dogs.length + trackCount + walkCount;
   let writtenCount = 0;
   let missingPhotoCount = 0;
-  const completeRecord = (): Promise<void> => passCheckpoint(options, ++writtenCount / recordCount);
+  const completeRecord = (): Promise<void> =>
+    reportProgressAndYield(options, ++writtenCount / recordCount);
 
   const uri = await writeFile(files, `${createFileStem(now, "Spoorline")}.zip`, async (write) => {
     const zip = new ZipWriter(write);

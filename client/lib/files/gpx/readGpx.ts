@@ -1,7 +1,7 @@
 import type { FileReader } from "@/lib/services/files";
 
 import { FileError } from "@/lib/files/errors";
-import { passCheckpoint, type TaskOptions } from "@/lib/files/task";
+import { reportProgressAndYield, type TaskOptions } from "@/lib/files/task";
 import { GpxParser } from "./GpxParser";
 import { BYTES_PER_MEGABYTE, MAX_GPX_MEGABYTES } from "./limits";
 import type { GpxDocument } from "./types";
@@ -39,7 +39,7 @@ export async function readGpx(file: FileReader, options: TaskOptions = {}): Prom
       // An Android content provider may report no size, so `sizeBytes` alone is not enough.
       assertSizeWithinLimit(byteCount);
       parser.write(decodeChunk(decoder, chunk));
-      await passCheckpoint(options, Math.min(1, byteCount / file.sizeBytes));
+      await reportProgressAndYield(options, Math.min(1, byteCount / file.sizeBytes));
     }
     return parser.finish();
   } finally {
