@@ -1,5 +1,6 @@
-import { type PropsWithChildren, type ReactElement, useEffect, useState } from "react";
+import type { PropsWithChildren, ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
+import { useDebouncedValue } from "@/hooks/useDebouncedValue";
 
 interface TransitionOverlayProps extends PropsWithChildren {
   /** The key of the stack's top route. */
@@ -13,17 +14,14 @@ const DOUBLE_TAP_INTERVAL_MS = 300;
  * the second tap of a double tap on Finish would otherwise press Save trail.
  */
 export function TransitionOverlay({ children, routeKey }: TransitionOverlayProps): ReactElement {
-  const [settledRouteKey, setSettledRouteKey] = useState(routeKey);
-
-  useEffect(() => {
-    const timer = setTimeout(() => setSettledRouteKey(routeKey), DOUBLE_TAP_INTERVAL_MS);
-    return () => clearTimeout(timer);
-  }, [routeKey]);
+  const debouncedRouteKey = useDebouncedValue(routeKey, DOUBLE_TAP_INTERVAL_MS);
 
   return (
     <>
       {children}
-      {settledRouteKey !== routeKey && <View collapsable={false} style={StyleSheet.absoluteFill} />}
+      {debouncedRouteKey !== routeKey && (
+        <View collapsable={false} style={StyleSheet.absoluteFill} />
+      )}
     </>
   );
 }

@@ -2,14 +2,12 @@ import type { ReactElement } from "react";
 
 import { ListGroup } from "@/components/ListGroup";
 import { ListRow } from "@/components/ListRow";
-import { useDogs } from "@/hooks/data/records";
-import { useLocalQuery } from "@/hooks/data/useLocalQuery";
+import { useDogs, useRecordCounts } from "@/hooks/data/records";
 import { formatCount } from "@/lib/format/labels";
-import { countRecords } from "@/lib/storage/periodTotals";
 
 export function ArchiveContents(): ReactElement {
   const dogs = useDogs().data;
-  const counts = useLocalQuery(["recordCounts"], countRecords).data;
+  const counts = useRecordCounts().data;
   return (
     <ListGroup
       title="In the archive"

@@ -6,10 +6,10 @@ import { Badge } from "@/components/Badge";
 import { ThumbnailCard } from "@/components/map/ThumbnailCard";
 import { useHiddenCopyState } from "@/hooks/social/useHiddenCopyState";
 import { useUnits } from "@/hooks/useUnits";
+import { getOriginId } from "@/lib/domain/trackFacts";
 import { TRACK_TYPE_LABELS } from "@/lib/format/labels";
 import { formatDate } from "@/lib/format/time";
 import { formatDistance } from "@/lib/format/units";
-import { getOriginId } from "@/lib/social/hiddenCopies";
 import type { FriendTrackSummary } from "@/lib/social/types";
 
 interface FriendTrackCardProps {

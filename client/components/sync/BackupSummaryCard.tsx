@@ -8,9 +8,8 @@ import { Icon } from "@/components/icons/Icon";
 import { RADIUS, SIZE, SPACING } from "@/constants/theme";
 import { TONE_COLORS } from "@/constants/tones";
 import { useTheme } from "@/contexts/ThemeContext";
-import { useLocalQuery } from "@/hooks/data/useLocalQuery";
+import { useRecordCounts } from "@/hooks/data/records";
 import { formatNumber, NO_VALUE } from "@/lib/format/units";
-import { countRecords } from "@/lib/storage/periodTotals";
 import type { BackupState, SyncStatus } from "@/lib/sync/status";
 
 import { BACKUP_APPEARANCE } from "./backupAppearance";
@@ -39,7 +38,7 @@ export function BackupSummaryCard({
   unsentCount,
 }: BackupSummaryCardProps): ReactElement {
   const { colors } = useTheme();
-  const { data: counts } = useLocalQuery(["recordCounts"], countRecords);
+  const { data: counts } = useRecordCounts();
   const { label, tone, icon } = BACKUP_APPEARANCE[state.kind];
   const { content, fill } = TONE_COLORS[tone];
   return (

@@ -1,5 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
+import { addMonths } from "date-fns/addMonths";
+import { startOfMonth } from "date-fns/startOfMonth";
 
 import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
@@ -24,11 +26,8 @@ interface TracksHeaderProps {
 }
 
 function getMonthRange(t: EpochMs): TimeRange {
-  const date = new Date(t);
-  return {
-    start: new Date(date.getFullYear(), date.getMonth()).getTime(),
-    end: new Date(date.getFullYear(), date.getMonth() + 1).getTime(),
-  };
+  const start = startOfMonth(t);
+  return { start: start.getTime(), end: addMonths(start, 1).getTime() };
 }
 
 function MonthFigures({ now }: Pick<TracksHeaderProps, "now">): ReactElement {

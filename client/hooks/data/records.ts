@@ -3,6 +3,7 @@ import type { UseQueryResult } from "@tanstack/react-query";
 import type { Dog, Track, TrackSummary } from "@/lib/domain/records";
 import { getDog, listDogs } from "@/lib/storage/dogs";
 import { type DogStatistics, getDogStatistics } from "@/lib/storage/dogTotals";
+import { countRecords } from "@/lib/storage/periodTotals";
 import { listTracks, type TrackFilter, type TrackListItem } from "@/lib/storage/trackLists";
 import { getTrack, getTrackSummary } from "@/lib/storage/tracks";
 import { listWalks, type WalkFilter, type WalkListItem } from "@/lib/storage/walkLists";
@@ -39,4 +40,8 @@ export function useWalks(filter: WalkFilter = {}): LocalPagesResult<WalkListItem
   return useLocalPages(["walks", filter], (database, cursor) =>
     listWalks(database, filter, cursor),
   );
+}
+
+export function useRecordCounts(): UseQueryResult<ReturnType<typeof countRecords>> {
+  return useLocalQuery(["recordCounts"], countRecords);
 }

@@ -1,4 +1,5 @@
 import type { TrackSummary, Units } from "@/lib/domain/records";
+import { getOriginId } from "@/lib/domain/trackFacts";
 import { formatShortDistance } from "@/lib/format/units";
 import { hasUsableFixes } from "@/lib/result/recordingFaults";
 
@@ -21,7 +22,7 @@ export interface ComparisonSection {
 
 /** Whether both are the same trail, or copies of it. */
 export function isSameTrail(first: TrackSummary, second: TrackSummary): boolean {
-  return (first.originId ?? first.id) === (second.originId ?? second.id);
+  return getOriginId(first) === getOriginId(second);
 }
 
 /** Whether both walks may be drawn on one map: the same trail, and not hidden from the user. */

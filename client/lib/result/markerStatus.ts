@@ -4,12 +4,10 @@ import type { MarkerVerdict, Units, Walk } from "@/lib/domain/records";
 import { formatDuration } from "@/lib/format/time";
 import { formatShortDistance } from "@/lib/format/units";
 
-import { hasUsableFixes } from "./recordingFaults";
+import { hasUsableFixes, type SampledWalk } from "./recordingFaults";
 
 /** A verdict, except that a passed marker is only called so when the dog could have worked it. */
 export type MarkerStatus = MarkerVerdict | "reached" | "taken" | "not_reached" | "not_recorded";
-
-type Recording = Pick<WalkAnalysis, "samples" | "walkGaps">;
 
 export const MARKER_STATUS_LABELS: Record<MarkerStatus, string> = {
   worked: "Worked",
@@ -31,7 +29,7 @@ const EVIDENCE_STATUSES = {
 } as const;
 
 /** Whether the walk's closest recorded approach to the marker borders a GPS gap. */
-function isUnrecorded({ evidence }: CorrectedMarkerResult, recording: Recording): boolean {
+function isUnrecorded({ evidence }: CorrectedMarkerResult, recording: SampledWalk): boolean {
   if (!hasUsableFixes(recording)) return true;
   return (
     evidence.kind === "passed" &&
@@ -39,7 +37,10 @@ function isUnrecorded({ evidence }: CorrectedMarkerResult, recording: Recording)
   );
 }
 
-export function getMarkerStatus(result: CorrectedMarkerResult, recording: Recording): MarkerStatus {
+export function getMarkerStatus(
+  result: CorrectedMarkerResult,
+  recording: SampledWalk,
+): MarkerStatus {
   if (result.effectiveVerdict === "worked") return "worked";
   return isUnrecorded(result, recording) ? "not_recorded" : EVIDENCE_STATUSES[result.evidence.kind];
 }
@@ -47,7 +48,7 @@ export function getMarkerStatus(result: CorrectedMarkerResult, recording: Record
 /** What the recording shows at the marker, in the handler's words. */
 export function describeEvidence(
   result: CorrectedMarkerResult,
-  recording: Recording,
+  recording: SampledWalk,
   units: Units,
 ): string {
   const { evidence } = result;

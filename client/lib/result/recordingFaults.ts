@@ -7,7 +7,7 @@ import { MS_PER_SECOND } from "@/lib/domain/time";
 import { formatDuration } from "@/lib/format/time";
 import { formatShortDistance } from "@/lib/format/units";
 
-type Recording = Pick<WalkAnalysis, "samples" | "walkGaps">;
+export type SampledWalk = Pick<WalkAnalysis, "samples" | "walkGaps">;
 
 /** Whether there is enough of a recording to judge the dog by. */
 export function hasUsableFixes({ samples }: Pick<WalkAnalysis, "samples">): boolean {
@@ -24,11 +24,11 @@ export function getMissedStartS(
   return first.trailDistanceM > corridorM ? (first.t - start) / MS_PER_SECOND : null;
 }
 
-function getGapTrailDistancesM(gap: Gap, { samples }: Recording): number[] {
+function getGapTrailDistancesM(gap: Gap, { samples }: SampledWalk): number[] {
   return [gap.start, gap.end].map((t) => getSampleAtTime(samples, t)?.trailDistanceM ?? 0);
 }
 
-export function hasGapOnLeg(leg: Leg, recording: Recording): boolean {
+export function hasGapOnLeg(leg: Leg, recording: SampledWalk): boolean {
   return recording.walkGaps.some((gap) => {
     const distancesM = getGapTrailDistancesM(gap, recording);
     return Math.min(...distancesM) < leg.endM && Math.max(...distancesM) > leg.startM;
@@ -38,7 +38,7 @@ export function hasGapOnLeg(leg: Leg, recording: Recording): boolean {
 const MAX_NAMED_GAP_COUNT = 3;
 
 /** "45 s at 120 m, 12 s at 300 m", naming the first few gaps of the walk. */
-export function describeWalkGaps(recording: Recording, units: Units): string {
+export function describeWalkGaps(recording: SampledWalk, units: Units): string {
   const names = recording.walkGaps.slice(0, MAX_NAMED_GAP_COUNT).map((gap) => {
     const [startM] = getGapTrailDistancesM(gap, recording);
     return `${formatDuration(gap.durationS)} at ${formatShortDistance(startM, units)}`;

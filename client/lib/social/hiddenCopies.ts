@@ -6,11 +6,6 @@ import { listWalks } from "@/lib/storage/walkLists";
 /** Whether this phone holds a trail hidden, and if so whether its result has been seen. */
 export type HiddenCopyState = "none" | "walked" | "unwalked";
 
-/** Returns the id that a track shares with all of its copies. */
-export function getOriginId(track: Pick<TrackSummary, "id" | "originId">): string {
-  return track.originId ?? track.id;
-}
-
 /** The server applies the same rule, but cannot know of a copy or a Hide that has not synced. */
 export function getHiddenCopyState(database: Database, originId: string): HiddenCopyState {
   const hiddenCopies = listTracksByOrigin(database, originId).filter((track) => track.hidden);

@@ -1,10 +1,11 @@
 import { type ApiClient, readData } from "@/lib/api/client";
+import { getOriginId } from "@/lib/domain/trackFacts";
 import type { EncodedTrack } from "@/lib/storage/changes";
 import type { AccountDatabase } from "@/lib/storage/database";
 import { updateTrack } from "@/lib/storage/tracks";
 import type { SyncEngine } from "@/lib/sync/engine";
 
-import { getHiddenCopyState, getOriginId } from "./hiddenCopies";
+import { getHiddenCopyState } from "./hiddenCopies";
 import type { ShareCode } from "./types";
 
 interface SharingContext {

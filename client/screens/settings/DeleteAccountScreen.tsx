@@ -12,11 +12,10 @@ import { useAccount } from "@/contexts/AccountContext";
 import { useDialog } from "@/contexts/DialogContext";
 import { useUser } from "@/contexts/SessionContext";
 import { useToast } from "@/contexts/ToastContext";
-import { useLocalQuery } from "@/hooks/data/useLocalQuery";
+import { useRecordCounts } from "@/hooks/data/records";
 import { useSyncStatus } from "@/hooks/data/useSyncStatus";
 import { getUserMessage } from "@/lib/errors";
 import { formatCount } from "@/lib/format/labels";
-import { countRecords } from "@/lib/storage/periodTotals";
 import type { ScreenProps } from "@/navigation/types";
 
 export function DeleteAccountScreen({ navigation }: ScreenProps<"DeleteAccount">): ReactElement {
@@ -25,7 +24,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<"DeleteAccount">
   const { confirm } = useDialog();
   const { showToast } = useToast();
   const isTokenExpired = useSyncStatus((status) => status.isTokenExpired);
-  const { data: counts } = useLocalQuery(["recordCounts"], countRecords);
+  const { data: counts } = useRecordCounts();
   const deletion = useMutation({
     mutationFn: deleteAccount,
     onSuccess: () => showToast("Your account and data have been deleted."),

@@ -1,5 +1,6 @@
 import type { Coordinate, EpochMs, Point } from "@/lib/domain/geometry";
 import type { Marker, Track, Walk } from "@/lib/domain/records";
+import { getOriginId } from "@/lib/domain/trackFacts";
 import { MARKER_KIND_LABELS } from "@/lib/format/labels";
 
 import { EXTENSION_NAMESPACE, EXTENSION_PREFIX, EXTENSION_VERSION } from "./extension";
@@ -66,7 +67,7 @@ export function formatTrackGpx(track: Track): string {
     formatElement(`${EXTENSION_PREFIX}:track`, {
       version: EXTENSION_VERSION,
       id: track.id,
-      originId: track.originId ?? track.id,
+      originId: getOriginId(track),
       type: track.type,
       hidden: track.hidden,
       laidStart: formatTime(track.laidStart),
