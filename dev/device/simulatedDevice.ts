@@ -79,6 +79,11 @@ export class SimulatedDevice {
     return this.app.disk.listDatabaseNames();
   }
 
+  /** The distinct SQL statements that the app has run since it started. */
+  listStatements(): string[] {
+    return this.app.disk.listStatements();
+  }
+
   getTime(): EpochMs {
     return this.clock.now();
   }

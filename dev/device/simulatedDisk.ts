@@ -29,6 +29,7 @@ function exportDatabase(connection: SqlJsDatabase): Uint8Array {
 export class SimulatedDisk {
   private readonly keyValues: Map<string, string>;
   private readonly connections = new Map<string, SqlJsDatabase>();
+  private readonly statementTexts = new Set<string>();
 
   constructor(private readonly options: DiskOptions) {
     this.keyValues = new Map(Object.entries(options.snapshot.keyValues));
@@ -62,6 +63,11 @@ export class SimulatedDisk {
     return [...this.connections.keys()];
   }
 
+  /** The distinct SQL statements that this process has run. */
+  listStatements(): string[] {
+    return [...this.statementTexts];
+  }
+
   createSnapshot(): DiskSnapshot {
     const entries = [...this.connections].map(([name, connection]) => [
       name,
@@ -82,6 +88,7 @@ export class SimulatedDisk {
     const connection = new this.options.sqlite.Database(bytes?.slice());
     const prepare = connection.prepare.bind(connection);
     connection.prepare = (sql, params) => {
+      this.statementTexts.add(sql);
       if (WRITE_STATEMENT.test(sql)) this.beginWrite();
       return prepare(sql, params);
     };

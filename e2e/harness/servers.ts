@@ -1,5 +1,3 @@
-import type { PlaywrightTestConfig } from "@playwright/test";
-
 const TEST_PREVIEW_PORT = 8091;
 const TEST_API_PORT = 8010;
 const EXPORT_TIMEOUT_MS = 600_000;
@@ -28,7 +26,7 @@ const apiServer = {
   gracefulShutdown: { signal: "SIGTERM", timeout: SHUTDOWN_TIMEOUT_MS },
 } as const;
 
-export const TEST_SERVERS: PlaywrightTestConfig["webServer"] = [
+export const TEST_SERVERS = [
   ...(E2E_API_URL ? [] : [apiServer]),
   ...(E2E_PREVIEW_URL ? [] : [previewServer]),
 ];

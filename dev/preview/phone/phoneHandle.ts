@@ -25,6 +25,9 @@ export interface FlowOptions {
 
 export const PHONE_READY_MESSAGE = "spoorline-phone-ready";
 
+/** Lets the benchmarks leave out the simulated phone's set-up, which copies its disk into memory. */
+export const SETUP_TIMESTAMPS = { start: "phone set-up start", end: "phone set-up end" };
+
 declare global {
   interface Window {
     spoorlinePhone?: PhoneHandle;

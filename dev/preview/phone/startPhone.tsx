@@ -11,7 +11,7 @@ import { storeRecords } from "../../fixtures/storeRecords";
 import { PREVIEW_API_URL } from "../apiUrl";
 import { BrowserDatePicker, CAMERA_PICTURE, renderViewToPng } from "./browserViews";
 import { setTextScale, setUpDisplay } from "./display";
-import { PHONE_READY_MESSAGE } from "./phoneHandle";
+import { PHONE_READY_MESSAGE, SETUP_TIMESTAMPS } from "./phoneHandle";
 import { loadSavedPhone, PhoneStorage } from "./phoneStorage";
 
 /** The bottom sheet's text input calls this function, which react-native-web lacks. */
@@ -31,6 +31,7 @@ function runClockUnlessLocating(device: SimulatedDevice): void {
 
 /** Runs the app on a simulated phone that fills this window. */
 export async function startPhone(): Promise<void> {
+  console.timeStamp(SETUP_TIMESTAMPS.start);
   const flow = window.spoorlineFlow;
   const savedPhone = await loadSavedPhone();
   const storage = new PhoneStorage(() => device);
@@ -68,6 +69,7 @@ export async function startPhone(): Promise<void> {
 
   setUpDisplay();
   defineCurrentlyFocusedInput();
+  console.timeStamp(SETUP_TIMESTAMPS.end);
   registerRootComponent(() => <App services={device.services} />);
 
   window.spoorlinePhone = {
