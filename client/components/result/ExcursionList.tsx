@@ -6,9 +6,9 @@ import type { Excursion } from "@/lib/analysis/types";
 import { formatShortDistance } from "@/lib/format/units";
 import { describeExcursion } from "@/lib/result/descriptions";
 
-import { Icon } from "../icons/Icon";
-import { ListGroup } from "../ListGroup";
-import { ListRow } from "../ListRow";
+import { Icon } from "@/components/icons/Icon";
+import { ListGroup } from "@/components/ListGroup";
+import { ListRow } from "@/components/ListRow";
 import type { ExcursionSelection, ResultProps } from "./types";
 
 const COLLAPSED_ROW_COUNT = 5;

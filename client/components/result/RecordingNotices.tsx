@@ -7,7 +7,7 @@ import { describeTrim } from "@/lib/result/descriptions";
 import { describeWalkGaps, getMissedStartS, hasUsableFixes } from "@/lib/result/recordingFaults";
 import { getTrimmableRange } from "@/lib/result/trimRange";
 
-import { Notice } from "../Notice";
+import { Notice } from "@/components/Notice";
 import type { ResultProps } from "./types";
 
 function TrimNotice({ walk, analysis, editing }: ResultProps): ReactElement | null {

@@ -9,9 +9,9 @@ import { NO_VALUE } from "@/lib/format/units";
 import { countWorkedMarkers } from "@/lib/result/markerStatus";
 import { hasUsableFixes } from "@/lib/result/recordingFaults";
 
-import { AppText } from "../AppText";
-import { Badge } from "../Badge";
-import { OutcomeBadge } from "../OutcomeBadge";
+import { AppText } from "@/components/AppText";
+import { Badge } from "@/components/Badge";
+import { OutcomeBadge } from "@/components/OutcomeBadge";
 import { HeldRing } from "@/components/HeldRing";
 import { ResultFigures } from "./ResultFigures";
 import type { ResultProps } from "./types";

@@ -11,7 +11,7 @@ import { createWalk } from "@/lib/storage/walks";
 import { createSimulatedDevice } from "../../../../dev/device/simulatedDevice";
 import { readGpxText } from "../../../../dev/fixtures/gpx";
 import { buildDog, buildTrack, buildWalk } from "../../../../dev/fixtures/records";
-import { CancelledError } from "../errors";
+import { CancelledError } from "@/lib/files/errors";
 import { writeArchive } from "./archive";
 import { formatDogLogCsv } from "./dogLog";
 import { createTrackFile, createWalkFile } from "./textFiles";
