@@ -65,7 +65,6 @@ test("a double tap on Save adds one dog with all its details", async ({ phone: {
   await page.getByRole("radio", { name: "On a line" }).click();
   await page.getByRole("button", { name: "Save" }).dblclick();
 
-  // Without a screen transition, the second click lands on the tab bar.
   await openDogsTab(page);
   await expect(getDogCard(page, "Tøyen")).toContainText(/Dachshund · \d+\syears/);
   await openDog(page, "Tøyen");

@@ -129,5 +129,5 @@ test("a result whose trail was deleted from it says so", async ({ openPhone }) =
   await chooseTrackAction(page, "Delete");
   await getButton(page, "Delete trail").click();
 
-  await expect(page.getByText("Walk not found")).toBeVisible();
+  await expect(page.getByText("This walk is gone")).toBeVisible();
 });

@@ -30,8 +30,8 @@ export function RecordLoader<Data>({
       {query.isSuccess && (
         <EmptyState
           icon="search"
-          title={`${noun} not found`}
-          message="It has been deleted, on this phone or another."
+          title={`This ${noun.toLowerCase()} is gone`}
+          message="It was deleted, on this phone or another."
           action={{ label: "Go back", variant: "outline", onPress: navigation.goBack }}
         />
       )}
