@@ -139,6 +139,7 @@ test("an untimed track among several becomes a trail at the given time", async (
   const plan = [toCoordinate([0, 0]), toCoordinate([0, 300]), toCoordinate([200, 300])];
   await importFile(phone, formatThirdPartyGpx({ Morning: createRoute(DEFAULT_STEPS), Plan: plan }));
   await page.getByRole("button", { name: /Plan No times/ }).click();
+  await page.getByRole("button", { name: "Set the time" }).click();
   await page.getByLabel("When was it laid?").fill("2021-04-03T08:30");
   await page.getByRole("button", { name: "Save trail" }).click();
   await expect(page.getByText("Laid 3 Apr 2021, 8:30")).toBeVisible();
@@ -146,6 +147,23 @@ test("an untimed track among several becomes a trail at the given time", async (
 
   await page.getByRole("button", { name: "Back" }).click();
   await expect(page.getByRole("button", { name: /Plan .* Imported/ })).toBeVisible();
+});
+
+test("an untimed track is not saved before its laying time is given", async ({ phone }) => {
+  const { page } = phone;
+  const plan = [toCoordinate([0, 0]), toCoordinate([0, 300])];
+  await importFile(phone, formatThirdPartyGpx({ Plan: plan }));
+  await page.getByRole("button", { name: "Save trail" }).click();
+  await expect(page.getByText("Say when the trail was laid.").first()).toBeVisible();
+});
+
+test("switching an edited trail to a walk asks first and keeps the text", async ({ phone }) => {
+  const { page } = phone;
+  await importFile(phone, formatCollarFile());
+  await page.getByLabel("Trail name").fill("Bog edge");
+  await page.getByRole("radio", { name: "A dog's walk" }).click();
+  await page.getByRole("button", { name: "Keep editing" }).click();
+  await expect(page.getByLabel("Trail name")).toHaveValue("Bog edge");
 });
 
 test("importing a file twice is noticed", async ({ phone }) => {

@@ -13,20 +13,17 @@ export interface ScreenHeaderProps {
   /** A tab has a large title and no back button. */
   isTab?: boolean;
   headerRight?: ReactNode;
-  /** Replaces going back in the navigator. */
-  onBack?: () => void;
 }
 
 export function ScreenHeader({
   title,
   isTab = false,
   headerRight,
-  onBack,
 }: ScreenHeaderProps): ReactElement {
   const { top } = useSafeAreaInsets();
   // The sign-in screens render outside the navigator.
   const navigation = useContext(NavigationContext);
-  const goBack = isTab ? undefined : (onBack ?? navigation?.goBack);
+  const goBack = isTab ? undefined : navigation?.goBack;
   return (
     <View style={[styles.header, { paddingTop: top + SPACING.sm }]}>
       {goBack && <IconButton label="Back" icon="chevron-left" onPress={goBack} />}

@@ -40,8 +40,14 @@ export type AppStackParams = {
   ImportCode: { code?: string };
   ScanCode: undefined;
 
-  /** With `trackId`, the file is imported as a walk of that track. */
-  ImportFile: { uri: string; trackId?: string };
+  ImportFile: {
+    uri: string;
+    /** With it, the file is imported as a walk of that track. */
+    trackId?: string;
+    /** The line that was chosen from a file with several. */
+    lineIndex?: number;
+    importedIndexes?: number[];
+  };
 
   EditProfile: undefined;
   SyncStatus: undefined;

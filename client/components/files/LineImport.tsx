@@ -3,6 +3,7 @@ import { type ReactElement, useCallback, useState } from "react";
 import { Screen } from "@/components/Screen";
 import { SegmentedControl } from "@/components/SegmentedControl";
 import { useImportDraft } from "@/hooks/files/useImportDraft";
+import { useConfirmDiscard } from "@/hooks/useUnsavedChangesGuard";
 import type { GpxLine, GpxWaypoint } from "@/lib/files/gpx/types";
 import { createTrackDraft, type ImportContext } from "@/lib/files/import/trackImport";
 import { createWalkDraft } from "@/lib/files/import/walkImport";
@@ -20,13 +21,15 @@ interface LineImportProps extends Omit<ImportFrame, "leadingFields"> {
 }
 
 type KindImportProps = LineImportProps & ImportFrame;
+type TrackImportProps = KindImportProps & { onDirtyChange: (isDirty: boolean) => void };
+type Kind = "track" | "walk";
 
 const KIND_OPTIONS = [
   { value: "track", label: "A trail", icon: "trail" },
   { value: "walk", label: "A dog's walk", icon: "dog" },
 ] as const;
 
-function TrackImport({ line, waypoints, ...frame }: KindImportProps): ReactElement {
+function TrackImport({ line, waypoints, ...frame }: TrackImportProps): ReactElement {
   const { draft, error } = useImportDraft(
     useCallback(
       (context: ImportContext) => createTrackDraft(line, waypoints, context),
@@ -35,7 +38,7 @@ function TrackImport({ line, waypoints, ...frame }: KindImportProps): ReactEleme
   );
   if (draft) return <TrackImportForm draft={draft} {...frame} />;
   return (
-    <Screen title="Import a trail" onBack={frame.onBack}>
+    <Screen title="Import a trail">
       {frame.leadingFields}
       <ImportRefusal title="This can't be a trail" message={error.message} />
     </Screen>
@@ -48,7 +51,7 @@ function WalkImport({ line, trackId, ...frame }: KindImportProps): ReactElement 
   );
   if (draft) return <WalkTrackChoice draft={draft} trackId={trackId} {...frame} />;
   return (
-    <Screen title="Import a walk" onBack={frame.onBack}>
+    <Screen title="Import a walk">
       {frame.leadingFields}
       <ImportRefusal title="This can't be a walk" message={error.message} trackId={trackId} />
     </Screen>
@@ -60,10 +63,21 @@ export function LineImport(props: LineImportProps): ReactElement {
   const { line, trackId } = props;
   // An exported trail is always a trail, from whichever screen its file was picked.
   const isWalk = !line.trackExtension && (trackId !== undefined || line.isExportedWalk);
-  const [kind, setKind] = useState<"track" | "walk">(isWalk ? "walk" : "track");
+  const [kind, setKind] = useState<Kind>(isWalk ? "walk" : "track");
+  const [isTrackFormDirty, setIsTrackFormDirty] = useState(false);
+  const confirmDiscard = useConfirmDiscard();
+
+  async function changeKind(newKind: Kind): Promise<void> {
+    const dropsEdits = kind === "track" && newKind === "walk" && isTrackFormDirty;
+    if (!dropsEdits || (await confirmDiscard())) setKind(newKind);
+  }
+
   const kindSwitch = !line.trackExtension && trackId === undefined && (
-    <SegmentedControl label="Import as" options={KIND_OPTIONS} value={kind} onChange={setKind} />
+    <SegmentedControl label="Import as" options={KIND_OPTIONS} value={kind} onChange={changeKind} />
   );
-  const KindImport = kind === "track" ? TrackImport : WalkImport;
-  return <KindImport {...props} leadingFields={kindSwitch} />;
+  return kind === "track" ? (
+    <TrackImport {...props} leadingFields={kindSwitch} onDirtyChange={setIsTrackFormDirty} />
+  ) : (
+    <WalkImport {...props} leadingFields={kindSwitch} />
+  );
 }

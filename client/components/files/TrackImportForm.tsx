@@ -1,17 +1,16 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useNavigation } from "@react-navigation/native";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useEffect, useState } from "react";
 import { useForm } from "react-hook-form";
 
 import { Button } from "@/components/Button";
-import { Field } from "@/components/Field";
 import { ListGroup } from "@/components/ListGroup";
 import { Notice } from "@/components/Notice";
 import { Screen } from "@/components/Screen";
 import { SkeletonList } from "@/components/Skeleton";
 import { SwitchRow } from "@/components/SwitchRow";
 import { TrackFields } from "@/components/tracks/TrackFields";
-import { useServices } from "@/contexts/ServicesContext";
+import { useToast } from "@/contexts/ToastContext";
 import { useLocalMutation } from "@/hooks/data/useLocalMutation";
 import { useLocalQuery } from "@/hooks/data/useLocalQuery";
 import { useUnits } from "@/hooks/useUnits";
@@ -27,23 +26,27 @@ import { findDuplicateTrack } from "@/lib/storage/fileQueries";
 import { createTrack } from "@/lib/storage/tracks";
 
 import type { ImportFrame } from "./importFrame";
+import { LayingTimeField } from "./LayingTimeField";
 import { TrackImportPreview } from "./TrackImportPreview";
 
 interface TrackImportFormProps extends ImportFrame {
   draft: TrackDraft;
+  onDirtyChange: (isDirty: boolean) => void;
 }
+
+const MISSING_TIME_MESSAGE = "Say when the trail was laid.";
 
 export function TrackImportForm({
   draft,
   leadingFields,
-  onBack,
+  onDirtyChange,
   onImported,
 }: TrackImportFormProps): ReactElement {
   const { track, needsLayingTime } = draft;
   const navigation = useNavigation();
-  const { views } = useServices();
+  const { showError } = useToast();
   const units = useUnits();
-  const [laidStart, setLaidStart] = useState(track.laidStart);
+  const [laidStart, setLaidStart] = useState(needsLayingTime ? null : track.laidStart);
   const [isHideChosen, setIsHideChosen] = useState(false);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(createTrackFormSchema(units)),
@@ -51,6 +54,7 @@ export function TrackImportForm({
   });
   const { isDirty, dirtyFields } = formState;
   const allowLeave = useUnsavedChangesGuard(isDirty);
+  useEffect(() => onDirtyChange(isDirty), [isDirty, onDirtyChange]);
   const save = useLocalMutation(createTrack);
   const { data: duplicate, isPending } = useLocalQuery(["duplicateTrack", track.id], (database) =>
     findDuplicateTrack(database, track),
@@ -60,6 +64,7 @@ export function TrackImportForm({
   const hidden = isAlwaysHidden || isHideChosen;
 
   function saveTrack(values: TrackFormValues): void {
+    if (laidStart === null) return showError(MISSING_TIME_MESSAGE);
     const edits = pickDirtyValues(values, dirtyFields);
     const onSuccess = (): void => {
       allowLeave();
@@ -77,9 +82,8 @@ export function TrackImportForm({
       onPress={handleSubmit(saveTrack)}
     />
   );
-  // With typed changes, Back goes through the navigator, so that the guard asks first.
   return (
-    <Screen title="Import a trail" onBack={isDirty ? undefined : onBack} footer={footer}>
+    <Screen title="Import a trail" footer={footer}>
       {leadingFields}
       {duplicate && !save.isSuccess && (
         <Notice
@@ -93,18 +97,12 @@ export function TrackImportForm({
         />
       )}
       {needsLayingTime && (
-        <Field
-          label="When was it laid?"
-          hint="The file has no recorded times. The trail's age counts from this."
-        >
-          <views.DatePicker
-            mode="datetime"
-            label="When was it laid?"
-            value={laidStart}
-            maximum={track.createdAt}
-            onChange={setLaidStart}
-          />
-        </Field>
+        <LayingTimeField
+          value={laidStart}
+          maximum={track.createdAt}
+          error={formState.isSubmitted && laidStart === null ? MISSING_TIME_MESSAGE : undefined}
+          onChange={setLaidStart}
+        />
       )}
       {isPending ? (
         <SkeletonList heights={[260, 80]} />

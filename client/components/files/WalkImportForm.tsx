@@ -29,7 +29,6 @@ export function WalkImportForm({
   draft,
   records,
   leadingFields,
-  onBack,
   onImported,
 }: WalkImportFormProps): ReactElement {
   const { track, dogs } = records;
@@ -61,7 +60,7 @@ export function WalkImportForm({
     />
   );
   return (
-    <Screen title="Import a walk" onBack={onBack} footer={footer}>
+    <Screen title="Import a walk" footer={footer}>
       {leadingFields}
       {duplicate && !save.isSuccess && (
         <Notice

@@ -68,7 +68,7 @@ export function WalkTrackChoice({ draft, trackId, ...frame }: WalkTrackChoicePro
     );
   }
   return (
-    <Screen title="Import a walk" onBack={frame.onBack}>
+    <Screen title="Import a walk">
       {leadingFields}
       {query.isPending && <SkeletonList heights={[240, 80]} />}
       {query.isError && <ErrorState error={query.error} onRetry={query.refetch} />}

@@ -4,7 +4,5 @@ import type { ReactNode } from "react";
 export interface ImportFrame {
   /** The choices that led to this form, such as trail or walk, shown above it. */
   leadingFields: ReactNode;
-  /** Replaces going back in the navigator. */
-  onBack?: () => void;
   onImported: (record: { trackId: string } | { walkId: string }) => void;
 }

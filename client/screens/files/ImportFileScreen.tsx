@@ -1,5 +1,5 @@
-import { useNavigation } from "@react-navigation/native";
-import { type ReactElement, useState } from "react";
+import { CommonActions, useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
 
 import type { ImportFrame } from "@/components/files/importFrame";
 import { ImportRefusal } from "@/components/files/ImportRefusal";
@@ -9,54 +9,60 @@ import { TaskProgress } from "@/components/files/TaskProgress";
 import { Screen } from "@/components/Screen";
 import { useGpxFile } from "@/hooks/files/useGpxFile";
 import { getUserMessage } from "@/lib/errors";
-import type { GpxDocument, GpxLine } from "@/lib/files/gpx/types";
+import type { GpxDocument } from "@/lib/files/gpx/types";
 import type { AppStackParams, ScreenProps } from "@/navigation/types";
 
 type Navigation = ScreenProps<"ImportFile">["navigation"];
 
 interface DocumentImportProps {
   gpx: GpxDocument;
-  trackId?: string;
+  params: AppStackParams["ImportFile"];
 }
 
-function DocumentImport({ gpx: { lines, waypoints }, trackId }: DocumentImportProps): ReactElement {
+function DocumentImport({ gpx: { lines, waypoints }, params }: DocumentImportProps): ReactElement {
   const navigation = useNavigation<Navigation>();
-  const hasChoice = lines.length > 1;
-  const [line, setLine] = useState(hasChoice ? null : lines[0]);
-  const [importedLines, setImportedLines] = useState<GpxLine[]>([]);
+  const { trackId, lineIndex, importedIndexes = [] } = params;
 
-  if (!line) {
+  if (lines.length > 1 && lineIndex === undefined) {
     return (
       <Screen title="Choose a track" isScrollable={false}>
-        <LineList lines={lines} importedLines={importedLines} onSelect={setLine} />
+        <LineList
+          lines={lines}
+          importedLines={importedIndexes.map((index) => lines[index])}
+          onSelect={(line) =>
+            navigation.push("ImportFile", { ...params, lineIndex: lines.indexOf(line) })
+          }
+        />
       </Screen>
     );
   }
 
-  // With several lines, Back from the new record returns to the list for the next one.
+  // With several lines, Back from the new record returns to the list, which marks this one.
   const openRecord: ImportFrame["onImported"] = (record) => {
-    const openScreen = hasChoice ? navigation.push : navigation.replace;
-    if ("walkId" in record) openScreen("WalkResult", record);
-    else openScreen("TrackDetail", record);
-    if (!hasChoice) return;
-    setImportedLines([...importedLines, line]);
-    setLine(null);
+    if (lineIndex !== undefined) {
+      navigation.dispatch({
+        ...CommonActions.setParams({ importedIndexes: [...importedIndexes, lineIndex] }),
+        source: navigation.getState().routes.at(-2)?.key,
+      });
+    }
+    if ("walkId" in record) navigation.replace("WalkResult", record);
+    else navigation.replace("TrackDetail", record);
   };
   return (
     <LineImport
-      line={line}
+      line={lines[lineIndex ?? 0]}
       waypoints={waypoints}
       trackId={trackId}
-      onBack={hasChoice ? () => setLine(null) : undefined}
       onImported={openRecord}
     />
   );
 }
 
-function FileImport({ uri, trackId }: AppStackParams["ImportFile"]): ReactElement {
+function FileImport(params: AppStackParams["ImportFile"]): ReactElement {
+  const { uri, trackId } = params;
   const navigation = useNavigation();
   const { query, progressFraction } = useGpxFile(uri);
-  if (query.data) return <DocumentImport gpx={query.data} trackId={trackId} />;
+  if (query.data) return <DocumentImport gpx={query.data} params={params} />;
   return (
     <Screen title="Import file">
       {query.isError ? (
