@@ -7,6 +7,7 @@ import {
 } from "@/lib/account/credentials";
 import { activateAccount, deactivateAccount, eraseAccount } from "@/lib/account/localAccount";
 import { type CodeRequest, loadCodeRequest, type SignInResult } from "@/lib/account/signIn";
+import { UserFacingError } from "@/lib/errors";
 import type { Services } from "@/lib/services";
 
 import { type Session, startSession } from "./session";
@@ -30,6 +31,8 @@ export interface AccountState {
   /** Stops syncing without signing out, when the store is no longer in use. */
   dispose(): Promise<void>;
 }
+
+const RESTORE_FAILED_MESSAGE = "Check that the phone has free storage, and try again.";
 
 const SIGNED_OUT: AccountPhase = { name: "signedOut", codeRequest: null };
 
@@ -58,7 +61,8 @@ export function createAccountStore(services: Services): StoreApi<AccountState> {
       async restore() {
         try {
           set({ phase: await readStoredPhase(services) });
-        } catch (error) {
+        } catch (cause) {
+          const error = new UserFacingError(RESTORE_FAILED_MESSAGE, { cause });
           return set({ phase: { name: "restoreFailed", error } });
         }
         await revokeQueuedTokens(services);

@@ -30,3 +30,16 @@ test("signing up", async ({ openPhone, capture }) => {
   await expect(page.getByRole("heading", { name: "Set up your profile" })).toBeVisible();
   await capture(phone, "profile-setup");
 });
+
+test("a log that cannot be opened", async ({ phone, capture }) => {
+  const { page, device } = phone;
+  await expect(page.getByRole("tab", { name: "Tracks" })).toBeVisible();
+  // A database that does not exist yet must be migrated, which the full disk refuses.
+  await page.evaluate(() =>
+    window.spoorlinePhone!.device.services.keyValue.setItem("account.userId", "unmigrated"),
+  );
+  await device.configure({ isDiskFull: true });
+  await phone.restart();
+  await expect(page.getByText("Your log didn't open")).toBeVisible();
+  await capture(phone, "restore-failed");
+});

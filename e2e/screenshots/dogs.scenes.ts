@@ -1,8 +1,11 @@
 import type { Page } from "@playwright/test";
 
-import { buildDog, buildTrack, buildWalk } from "../../dev/fixtures/records";
+import { buildDog, buildLog, buildTrack, buildWalk } from "../../dev/fixtures/records";
 import { expect, test } from "../harness/fixtures";
 import { openDog, openDogsTab, prepareDogPhoto } from "../steps/dogs";
+import { getButton } from "../steps/recording";
+import { chooseWalkAction } from "../steps/result";
+import { chooseTrackAction } from "../steps/tracks";
 
 async function scrollToHeading(page: Page, name: string): Promise<void> {
   await page.getByRole("heading", { name }).evaluate((heading) => heading.scrollIntoView());
@@ -44,6 +47,20 @@ test("one walk, long names and an archived dog", async ({ openPhone, capture }) 
   await page.getByRole("button", { name: "See all" }).click();
   await expect(page.getByText("Held by trail age")).toBeVisible();
   await capture(phone, "progress-one-walk");
+});
+
+test("progress after the only walk is deleted", async ({ openPhone, capture }) => {
+  const phone = await openPhone({ records: buildLog() });
+  const { page } = phone;
+  await openDog(page, "Bella");
+  await getButton(page, "See all").click();
+  await page.getByRole("button", { name: /^Oldest trail/ }).click();
+  await chooseWalkAction(page, "Open trail");
+  await chooseTrackAction(page, "Delete");
+  await getButton(page, "Delete trail").click();
+  await getButton(page, "Go back").click();
+  await expect(page.getByText("No closed walks yet")).toBeVisible();
+  await capture(phone, "progress-empty");
 });
 
 test("demo season", async ({ phone, capture }) => {
