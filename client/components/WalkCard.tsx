@@ -4,8 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { SPACING } from "@/constants/theme";
 import type { WalkSummary } from "@/lib/domain/records";
-import { getClosedOutcome, hasGpsFigures } from "@/lib/domain/walkFacts";
-import { countPutBacks } from "@/lib/format/labels";
+import { countPutBacks, getClosedOutcome, hasGpsFigures } from "@/lib/domain/walkFacts";
 import { formatAge, formatDate } from "@/lib/format/time";
 import { formatPercent } from "@/lib/format/units";
 

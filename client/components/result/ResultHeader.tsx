@@ -2,8 +2,8 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { SPACING } from "@/constants/theme";
-import { getClosedOutcome } from "@/lib/domain/walkFacts";
-import { countPutBacks, TRACK_TYPE_LABELS } from "@/lib/format/labels";
+import { countPutBacks, getClosedOutcome } from "@/lib/domain/walkFacts";
+import { TRACK_TYPE_LABELS } from "@/lib/format/labels";
 import { formatDateTime } from "@/lib/format/time";
 import { NO_VALUE } from "@/lib/format/units";
 import { countWorkedMarkers } from "@/lib/result/markerStatus";

@@ -11,8 +11,8 @@ import { useTheme } from "@/contexts/ThemeContext";
 import { useDog } from "@/hooks/data/records";
 import { useDogPhoto } from "@/hooks/data/useDogPhoto";
 import type { WalkRecords } from "@/hooks/result/useWalkRecords";
-import { isBlindWalk } from "@/lib/domain/blind";
-import { countPutBacks, formatOutcome, TRACK_TYPE_LABELS } from "@/lib/format/labels";
+import { countPutBacks, isBlindWalk } from "@/lib/domain/walkFacts";
+import { formatOutcome, TRACK_TYPE_LABELS } from "@/lib/format/labels";
 import { formatDate } from "@/lib/format/time";
 
 import { CardText } from "./CardText";

@@ -1,6 +1,6 @@
-import { isBlindWalk } from "@/lib/domain/blind";
 import type { Units, Walk } from "@/lib/domain/records";
-import { countPutBacks, TRACK_TYPE_LABELS } from "@/lib/format/labels";
+import { countPutBacks, isBlindWalk } from "@/lib/domain/walkFacts";
+import { TRACK_TYPE_LABELS } from "@/lib/format/labels";
 import { formatAge, formatDuration } from "@/lib/format/time";
 import {
   formatDistance,

@@ -1,4 +1,4 @@
-import type { Marker, MarkerKind, Outcome, TrackType, WalkEvent } from "@/lib/domain/records";
+import type { Marker, MarkerKind, Outcome, TrackType } from "@/lib/domain/records";
 
 import { formatNumber } from "./units";
 
@@ -36,10 +36,6 @@ const COMPASS_POINTS = [
 /** "1 walk" or "3 walks". `noun` must have a regular plural. */
 export function formatCount(count: number, noun: string): string {
   return `${formatNumber(count)} ${noun}${count === 1 ? "" : "s"}`;
-}
-
-export function countPutBacks(events: readonly WalkEvent[]): number {
-  return events.filter((event) => event.kind === "put_back").length;
 }
 
 /** "3. Wound bed". */

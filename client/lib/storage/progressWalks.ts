@@ -1,9 +1,8 @@
 import { and, desc, eq, sql } from "drizzle-orm";
 
 import type { ProgressWalk } from "@/lib/analysis/progress";
-import { isBlindWalk } from "@/lib/domain/blind";
 import type { Outcome } from "@/lib/domain/records";
-import { countPutBacks } from "@/lib/format/labels";
+import { countPutBacks, isBlindWalk } from "@/lib/domain/walkFacts";
 import type { Database } from "@/lib/services";
 
 import { selectGpsMetric, selectMetric } from "./metricColumns";

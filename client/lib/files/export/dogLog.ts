@@ -1,10 +1,14 @@
 import { format } from "date-fns/format";
 import { unparse } from "papaparse";
 
-import { isBlindWalk } from "@/lib/domain/blind";
 import type { Units } from "@/lib/domain/records";
-import { getClosedOutcome, hasGpsFigures } from "@/lib/domain/walkFacts";
-import { countPutBacks, OUTCOME_LABELS, TRACK_TYPE_LABELS } from "@/lib/format/labels";
+import {
+  countPutBacks,
+  getClosedOutcome,
+  hasGpsFigures,
+  isBlindWalk,
+} from "@/lib/domain/walkFacts";
+import { OUTCOME_LABELS, TRACK_TYPE_LABELS } from "@/lib/format/labels";
 import {
   getPrecipitationUnit,
   getShortDistanceUnit,
