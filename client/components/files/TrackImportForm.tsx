@@ -22,7 +22,7 @@ import {
   toTrackFormInput,
   type TrackFormValues,
 } from "@/lib/forms/trackForm";
-import { findDuplicateTrack } from "@/lib/storage/fileQueries";
+import { findDuplicateTrack } from "@/lib/storage/importQueries";
 import { createTrack } from "@/lib/storage/tracks";
 
 import type { ImportFrame } from "./importFrame";

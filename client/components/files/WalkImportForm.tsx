@@ -13,7 +13,7 @@ import { useLocalQuery } from "@/hooks/data/useLocalQuery";
 import { useWalkChoices } from "@/hooks/recording/useWalkChoices";
 import { createImportedWalk, type WalkDraft } from "@/lib/files/import/walkImport";
 import { shouldAskIfRelaid, type WalkSetupRecords } from "@/lib/recording/walkSetup";
-import { findOverlappingWalk } from "@/lib/storage/fileQueries";
+import { findOverlappingWalk } from "@/lib/storage/importQueries";
 import { createWalk } from "@/lib/storage/walks";
 
 import type { ImportFrame } from "./importFrame";

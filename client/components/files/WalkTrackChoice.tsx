@@ -11,7 +11,7 @@ import { useUnits } from "@/hooks/useUnits";
 import { findWalkMismatch, type WalkDraft } from "@/lib/files/import/walkImport";
 import { formatShortDate } from "@/lib/format/time";
 import { loadWalkSetup } from "@/lib/recording/walkSetup";
-import { listTracksNearPath } from "@/lib/storage/fileQueries";
+import { listTracksNearPath } from "@/lib/storage/importQueries";
 
 import type { ImportFrame } from "./importFrame";
 import { ImportRefusal } from "./ImportRefusal";

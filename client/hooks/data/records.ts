@@ -3,7 +3,7 @@ import type { UseQueryResult } from "@tanstack/react-query";
 import type { Dog, Track, TrackSummary } from "@/lib/domain/records";
 import { getDog, listDogs } from "@/lib/storage/dogs";
 import { type DogStatistics, getDogStatistics } from "@/lib/storage/dogTotals";
-import { countRecords } from "@/lib/storage/periodTotals";
+import { countRecords } from "@/lib/storage/recordCounts";
 import { listTracks, type TrackFilter, type TrackListItem } from "@/lib/storage/trackLists";
 import { getTrack, getTrackSummary } from "@/lib/storage/tracks";
 import { listWalks, type WalkFilter, type WalkListItem } from "@/lib/storage/walkLists";

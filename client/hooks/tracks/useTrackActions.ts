@@ -5,8 +5,8 @@ import { useSession } from "@/contexts/SessionContext";
 import { useToast } from "@/contexts/ToastContext";
 import type { TrackSummary } from "@/lib/domain/records";
 import { formatCount } from "@/lib/format/labels";
+import { countTrackWalks } from "@/lib/storage/recordCounts";
 import { isUsedByRecording } from "@/lib/storage/references";
-import { countTrackWalks } from "@/lib/storage/trackWalks";
 import { deleteTrack, updateTrack } from "@/lib/storage/tracks";
 
 interface TrackActions {

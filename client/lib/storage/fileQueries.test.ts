@@ -3,7 +3,7 @@ import { buildDog, buildTrack, buildWalk } from "../../../dev/fixtures/records";
 import { createRoute } from "../../../dev/fixtures/routes";
 import { openDatabase } from "./database";
 import { createDog } from "./dogs";
-import { findDuplicateTrack, findOverlappingWalk, listTracksNearPath } from "./fileQueries";
+import { findDuplicateTrack, findOverlappingWalk, listTracksNearPath } from "./importQueries";
 import { createTrack } from "./tracks";
 import { createWalk } from "./walks";
 

@@ -34,9 +34,3 @@ export function getPeriodTotals(database: Database, { start, end }: TimeRange): 
     .all();
   return { ...trackTotals, ...walkTotals };
 }
-
-export function countRecords(database: Database): { trackCount: number; walkCount: number } {
-  const [{ trackCount }] = database.select({ trackCount: count() }).from(tracks).all();
-  const [{ walkCount }] = database.select({ walkCount: count() }).from(walks).all();
-  return { trackCount, walkCount };
-}

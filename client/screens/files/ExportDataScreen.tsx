@@ -15,7 +15,7 @@ import { useIsFirstSyncPending } from "@/hooks/data/useSyncStatus";
 import { useArchiveExport } from "@/hooks/files/useArchiveExport";
 import type { Archive } from "@/lib/files/export/archive";
 import { formatCount } from "@/lib/format/labels";
-import { countHiddenTracks } from "@/lib/storage/fileQueries";
+import { countHiddenTracks } from "@/lib/storage/recordCounts";
 
 const TITLE = "Export my data";
 

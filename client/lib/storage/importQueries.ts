@@ -1,5 +1,5 @@
 import { extent } from "d3-array";
-import { and, between, count, desc, eq, gte, lte, sql } from "drizzle-orm";
+import { and, between, desc, eq, gte, lte, sql } from "drizzle-orm";
 
 import { createProjection } from "@/lib/analysis/projection";
 import type { Point, TimeRange } from "@/lib/domain/geometry";
@@ -59,13 +59,4 @@ export function listTracksNearPath(database: Database, path: Point[]): TrackSumm
     .orderBy(desc(tracks.laidStart))
     .limit(MAX_CANDIDATE_COUNT)
     .all();
-}
-
-export function countHiddenTracks(database: Database): number {
-  const [{ trackCount }] = database
-    .select({ trackCount: count() })
-    .from(tracks)
-    .where(eq(tracks.hidden, true))
-    .all();
-  return trackCount;
 }
