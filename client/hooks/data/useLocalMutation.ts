@@ -2,10 +2,8 @@ import { useMutation, type UseMutationResult } from "@tanstack/react-query";
 
 import { useSession } from "@/contexts/SessionContext";
 import { useToast } from "@/contexts/ToastContext";
-import { UserFacingError } from "@/lib/errors";
+import { toWriteError } from "@/lib/errors";
 import { type AccountDatabase, runInTransaction } from "@/lib/storage/database";
-
-const WRITE_FAILED_MESSAGE = "That wasn't saved. Check that the phone has free storage.";
 
 /** Runs `write` as one transaction on the phone's database, and shows its failure. */
 export function useLocalMutation<Variables = void, Result = void>(
@@ -18,8 +16,7 @@ export function useLocalMutation<Variables = void, Result = void>(
       try {
         return runInTransaction(database, () => write(database, variables));
       } catch (error) {
-        if (error instanceof UserFacingError) throw error;
-        throw new UserFacingError(WRITE_FAILED_MESSAGE, { cause: error });
+        throw toWriteError(error);
       }
     },
     onError: (error) => showError(error),

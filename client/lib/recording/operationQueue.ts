@@ -1,8 +1,6 @@
-import { UserFacingError } from "@/lib/errors";
+import { toWriteError } from "@/lib/errors";
 
 type Operation = () => Promise<void>;
-
-const FAILURE_MESSAGE = "That wasn't saved. Check that the phone has free storage.";
 
 /** Runs asynchronous operations one at a time, in the order of the calls. */
 export class OperationQueue {
@@ -17,8 +15,7 @@ export class OperationQueue {
     try {
       await this.enqueue(operation);
     } catch (error) {
-      if (error instanceof UserFacingError) throw error;
-      throw new UserFacingError(FAILURE_MESSAGE, { cause: error });
+      throw toWriteError(error);
     }
   }
 
