@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 
 import { useUnits } from "@/hooks/useUnits";
-import { clamp } from "@/lib/clamp";
+import { clamp } from "@/lib/numbers";
 import { formatShortDistance, fromShortDistance, toShortDistance } from "@/lib/format/units";
 
 import { Stepper } from "./Stepper";

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { type ColorName, RADIUS } from "@/constants/theme";
 import { useTheme } from "@/contexts/ThemeContext";
-import { clamp } from "@/lib/clamp";
+import { clamp } from "@/lib/numbers";
 
 interface ProgressBarProps {
   label: string;

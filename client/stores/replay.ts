@@ -1,5 +1,5 @@
 import { createStore, type StoreApi } from "zustand";
-import { clamp } from "@/lib/clamp";
+import { clamp } from "@/lib/numbers";
 
 import type { EpochMs, TimeRange } from "@/lib/domain/geometry";
 

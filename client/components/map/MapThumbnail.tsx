@@ -7,7 +7,7 @@ import { MARKER_COLORS } from "@/constants/theme";
 import { useTheme } from "@/contexts/ThemeContext";
 import { type Size, useLayoutSize } from "@/hooks/useLayoutSize";
 import { createProjection, type PlanarPoint } from "@/lib/analysis/projection";
-import { clamp } from "@/lib/clamp";
+import { clamp } from "@/lib/numbers";
 import type { Outline } from "@/lib/domain/geometry";
 
 import { CasedPath } from "./CasedPath";

@@ -2,7 +2,7 @@ import { extent } from "d3-array";
 
 import type { Size } from "@/hooks/useLayoutSize";
 import type { PlanarPoint, Projection } from "@/lib/analysis/projection";
-import { clamp } from "@/lib/clamp";
+import { clamp } from "@/lib/numbers";
 
 import type { MapCamera, MapInsets } from "./types";
 

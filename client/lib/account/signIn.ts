@@ -1,10 +1,10 @@
 import { createApiClient, readData } from "@/lib/api/client";
 import { ApiError, isOfflineError } from "@/lib/api/errors";
-import { clamp } from "@/lib/clamp";
 import type { EpochMs } from "@/lib/domain/geometry";
 import type { User } from "@/lib/domain/records";
 import { MS_PER_MINUTE, MS_PER_SECOND } from "@/lib/domain/time";
 import { getUserMessage } from "@/lib/errors";
+import { clamp } from "@/lib/numbers";
 import type { KeyValueStorage, Services } from "@/lib/services";
 
 /** A code that has been mailed. It is stored, because users leave the app to read their mail. */

@@ -1,4 +1,5 @@
 import Flatbush from "flatbush";
+import { clamp } from "@/lib/numbers";
 
 import { createBoxSearch } from "./boxSearch";
 import type { PlanarPoint } from "./projection";
@@ -25,7 +26,7 @@ export interface Coverage {
 }
 
 function sampleTrail({ vertices, lengthM }: Trail): TrailSample[] {
-  const count = Math.min(Math.max(Math.round(lengthM / RESOLUTION_M), 1), MAX_SAMPLE_COUNT);
+  const count = clamp(Math.round(lengthM / RESOLUTION_M), 1, MAX_SAMPLE_COUNT);
   const samples: TrailSample[] = [];
   let endIndex = 1;
   for (let index = 0; index < count; index++) {

@@ -1,4 +1,5 @@
 import type { Point } from "@/lib/domain/geometry";
+import { clamp } from "@/lib/numbers";
 
 import { isGap, MAX_FIX_INTERVAL_MS } from "./gaps";
 import {
@@ -43,7 +44,7 @@ function getPartialPauseS(path: readonly Point[], index: number, paceIndex: numb
   const paceMps = getSpeedMps(path[paceIndex - 1], path[paceIndex]);
   if (paceMps < STATIONARY_SPEED_MPS || isGap(from, to)) return 0;
   const excessS = getIntervalS(from, to) - getDistanceM(from, to) / paceMps;
-  return Math.min(Math.max(excessS, 0), SAMPLE_INTERVAL_S);
+  return clamp(excessS, 0, SAMPLE_INTERVAL_S);
 }
 
 /** Finds the intervals of at least `MIN_PAUSE_S` below the stationary speed. */

@@ -2,6 +2,7 @@ import { max } from "d3-array";
 
 import type { Metrics } from "@/lib/domain/records";
 import { MS_PER_HOUR, MS_PER_SECOND } from "@/lib/domain/time";
+import { roundToDigits } from "@/lib/numbers";
 
 import { buildCharts } from "./chartSeries";
 import { buildCorners } from "./corners";
@@ -21,10 +22,6 @@ interface Evaluation {
   excursions: Excursion[];
   stops: Map<string, StopEvidence>;
   metrics: Metrics;
-}
-
-function roundToDigits(value: number, fractionDigits: number): number {
-  return Number(value.toFixed(fractionDigits));
 }
 
 function getDurationS({ start, end, trim }: WalkInput): number {

@@ -6,6 +6,7 @@ import { getDistanceM } from "@/lib/analysis/projection";
 import type { EpochMs, Point, TimeRange } from "@/lib/domain/geometry";
 import { MAX_MARKERS, MIN_TRACK_LENGTH_M } from "@/lib/domain/limits";
 import type { Marker } from "@/lib/domain/records";
+import { clamp } from "@/lib/numbers";
 
 import type { DraftEdits, RecordingData } from "./types";
 
@@ -31,7 +32,7 @@ const pointsByTime = bisector((point: Point) => point.t);
 function alignMarker(marker: Marker, path: readonly Point[]): Marker {
   const point = path[pointsByTime.center(path, marker.t)];
   const { lat, lon } = getDistanceM(marker, point) > MAX_MARKER_OFFSET_M ? point : marker;
-  const t = Math.min(Math.max(marker.t, path[0].t), path[path.length - 1].t);
+  const t = clamp(marker.t, path[0].t, path[path.length - 1].t);
   return { ...marker, lat, lon, t };
 }
 

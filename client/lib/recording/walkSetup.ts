@@ -7,6 +7,7 @@ import {
 import type { Dog, Track, TrackSummary, Units, User, WalkSummary } from "@/lib/domain/records";
 import { MS_PER_DAY } from "@/lib/domain/time";
 import { fromShortDistance, toShortDistance } from "@/lib/format/units";
+import { clamp } from "@/lib/numbers";
 import type { Database } from "@/lib/services";
 import { listDogs } from "@/lib/storage/dogs";
 import { getTrack } from "@/lib/storage/tracks";
@@ -59,7 +60,7 @@ export function shouldAskIfRelaid(track: TrackSummary, now: EpochMs): boolean {
 function roundVoiceInterval(intervalM: number, units: Units): number {
   const stepCount = Math.round(toShortDistance(intervalM, units) / VOICE_INTERVAL_STEP);
   const roundedM = fromShortDistance(stepCount * VOICE_INTERVAL_STEP, units);
-  return Math.min(MAX_VOICE_INTERVAL_M, Math.max(MIN_VOICE_INTERVAL_M, roundedM));
+  return clamp(roundedM, MIN_VOICE_INTERVAL_M, MAX_VOICE_INTERVAL_M);
 }
 
 /** Fills in what the handler has not changed, from the track, the dog and the previous walk. */

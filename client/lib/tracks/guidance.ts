@@ -1,6 +1,6 @@
 import { getBearingDeg, getDistanceM, wrapDegrees } from "@/lib/analysis/projection";
-import { clamp } from "@/lib/clamp";
 import type { Coordinate, Fix } from "@/lib/domain/geometry";
+import { clamp } from "@/lib/numbers";
 
 /** Closer than this, GPS error turns the arrow at random. */
 const MIN_ARRIVAL_RADIUS_M = 5;

@@ -19,6 +19,7 @@ import {
   toTemperature,
   toWindSpeed,
 } from "@/lib/format/units";
+import { roundToDigits } from "@/lib/numbers";
 import type { Database } from "@/lib/services";
 import { iteratePages } from "@/lib/storage/paging";
 import { listWalks, type WalkListItem } from "@/lib/storage/walkLists";
@@ -31,10 +32,6 @@ const BYTE_ORDER_MARK = "\uFEFF";
 
 /** Papa Parse's own pattern misses text that has a line break or starts with a space. */
 const FORMULA_PATTERN = /^(?:[\t\r\n]|\s*[=+\-@＝＋－＠])/;
-
-function roundNumber(value: number, fractionDigits = 0): number {
-  return Number(value.toFixed(fractionDigits));
-}
 
 function formatOutcomeCell(walk: WalkListItem): string {
   const outcome = getClosedOutcome(walk);
@@ -50,18 +47,18 @@ function createWeatherColumns(units: Units): Column[] {
   return [
     [
       `Temperature (${getTemperatureUnit(units)})`,
-      ({ walkWeather }) => walkWeather && roundNumber(toTemperature(walkWeather.tempC, units)),
+      ({ walkWeather }) => walkWeather && roundToDigits(toTemperature(walkWeather.tempC, units)),
     ],
     [
       `Wind (${getWindSpeedUnit(units)})`,
-      ({ walkWeather }) => walkWeather && roundNumber(toWindSpeed(walkWeather.windMs, units), 1),
+      ({ walkWeather }) => walkWeather && roundToDigits(toWindSpeed(walkWeather.windMs, units), 1),
     ],
     ["Wind from (°)", ({ walkWeather }) => walkWeather?.windDirDeg],
     ["Humidity (%)", ({ walkWeather }) => walkWeather?.humidityPct],
     [
       `Rain while ageing (${getPrecipitationUnit(units)})`,
       ({ ageingWeather }) =>
-        ageingWeather && roundNumber(toPrecipitation(ageingWeather.precipMm, units), 2),
+        ageingWeather && roundToDigits(toPrecipitation(ageingWeather.precipMm, units), 2),
     ],
   ];
 }
@@ -72,7 +69,7 @@ function createColumns(units: Units): Column[] {
     getDistanceM: (walk: WalkListItem) => number,
   ): Column => [
     `${label} (${getShortDistanceUnit(units)})`,
-    (walk) => roundNumber(toShortDistance(getDistanceM(walk), units)),
+    (walk) => roundToDigits(toShortDistance(getDistanceM(walk), units)),
   ];
   return [
     ["Date", (walk) => format(walk.start, "yyyy-MM-dd")],
@@ -81,11 +78,11 @@ function createColumns(units: Units): Column[] {
     ["Trail", (walk) => walk.trackName],
     ["Type", (walk) => TRACK_TYPE_LABELS[walk.trackType]],
     createDistanceColumn("Trail length", (walk) => walk.trackLengthM),
-    ["Trail age (h)", (walk) => roundNumber(walk.metrics.ageH, 1)],
+    ["Trail age (h)", (walk) => roundToDigits(walk.metrics.ageH, 1)],
     ["Blind", (walk) => (isBlindWalk(walk) ? "Yes" : "No")],
     ["Outcome", formatOutcomeCell],
     ["Put back on", (walk) => countPutBacks(walk.events)],
-    requireGps(["Held (%)", (walk) => roundNumber(walk.metrics.heldPct)]),
+    requireGps(["Held (%)", (walk) => roundToDigits(walk.metrics.heldPct)]),
     requireGps(createDistanceColumn("Max off", (walk) => walk.metrics.maxDevM)),
     requireGps(["Excursions", (walk) => walk.metrics.excursions]),
     createDistanceColumn("Corridor each side", (walk) => walk.corridorM),
@@ -94,7 +91,7 @@ function createColumns(units: Units): Column[] {
     ["Markers corrected", (walk) => Object.keys(walk.markerOverrides).length],
     ["Dog indicated", (walk) => walk.events.filter(({ kind }) => kind === "indicated").length],
     createDistanceColumn("Walked", (walk) => walk.metrics.distanceM),
-    ["Duration (min)", (walk) => roundNumber(walk.metrics.durationS / 60, 1)],
+    ["Duration (min)", (walk) => roundToDigits(walk.metrics.durationS / 60, 1)],
     ...createWeatherColumns(units),
     ["Notes", (walk) => walk.notes],
   ];
