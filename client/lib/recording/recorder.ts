@@ -51,13 +51,13 @@ export class Recorder {
       if (!this.account) await this.loadAccount();
       const { session } = this;
       const newFixes = this.incomingFixes.splice(0);
-      if (!session || session.recording.stop) return this.settle();
+      if (!session || session.recording.stop) return this.reconcileState();
 
       const now = this.services.clock.now();
       const lastFix = newFixes.at(-1);
       session.addFixes(newFixes);
       if (lastFix) this.store.setState({ signal: { accM: lastFix.accM, receivedAt: now } });
-      if (applyAutomaticStop(session, this.alerts, now)) return this.settle();
+      if (applyAutomaticStop(session, this.alerts, now)) return this.reconcileState();
       announceDistance(session, this.alerts);
     });
     await this.alerts.waitForOutput();
@@ -67,14 +67,14 @@ export class Recorder {
   open(): Promise<void> {
     return this.queue.runUnattended(async () => {
       await this.loadAccount();
-      await this.settle();
+      await this.reconcileState();
     });
   }
 
   /** Catches up with changed permissions, the time limit and failed writes. Never rejects. */
   refresh(): Promise<void> {
     return this.queue.runUnattended(async () => {
-      if (this.account) await this.settle();
+      if (this.account) await this.reconcileState();
     });
   }
 
@@ -91,7 +91,7 @@ export class Recorder {
         updateDog(database, settings.dogId, { lineLengthM: settings.lineLengthM });
       });
       this.openSession(database, { recording, fixes: [], markers: [], events: [] });
-      await this.settle();
+      await this.reconcileState();
     });
   }
 
@@ -105,7 +105,7 @@ export class Recorder {
       const pausedAt = wasRunning ? null : (live?.position ?? null);
       if (session.recording.stop) session.update({ stop: null });
       this.store.setState({ isInterrupted: false, hasSaveError: false, pausedAt });
-      await this.settle();
+      await this.reconcileState();
     });
   }
 
@@ -117,7 +117,7 @@ export class Recorder {
         const t = Math.max(this.services.clock.now(), session.fixLog.newestTime);
         session.update({ stop: { t, reason: "user" } });
       }
-      await this.settle();
+      await this.reconcileState();
     });
   }
 
@@ -202,7 +202,7 @@ export class Recorder {
   }
 
   /** Brings the disk and location updates in line with the recording's state. */
-  private async settle(): Promise<void> {
+  private async reconcileState(): Promise<void> {
     const { session } = this;
     session?.retryWrites();
     if (session) applyAutomaticStop(session, this.alerts, this.services.clock.now());
