@@ -6,7 +6,7 @@ import { SPACING } from "@/constants/theme";
 import type { WalkSummary } from "@/lib/domain/records";
 import { countPutBacks, getClosedOutcome, hasGpsFigures } from "@/lib/domain/walkFacts";
 import { formatAge, formatDate } from "@/lib/format/time";
-import { formatPercent } from "@/lib/format/units";
+import { formatPercent, NO_VALUE } from "@/lib/format/units";
 
 import { AppText } from "./AppText";
 import { Card } from "./Card";
@@ -51,7 +51,7 @@ export function WalkCard({ walk, title, subtitle, onPress }: WalkCardProps): Rea
           allowFontScaling={false}
           accessibilityLabel={isScored ? `${formatPercent(heldPct)} held` : "No GPS"}
         >
-          {isScored ? formatPercent(heldPct) : "–"}
+          {isScored ? formatPercent(heldPct) : NO_VALUE}
         </AppText>
       </ProgressRing>
     </Card>

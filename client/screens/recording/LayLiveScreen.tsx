@@ -8,7 +8,7 @@ import { useRecorderState } from "@/hooks/recording/useRecorder";
 import { useTouchLock } from "@/hooks/recording/useTouchLock";
 import { useUnits } from "@/hooks/useUnits";
 import { formatCount } from "@/lib/format/labels";
-import { getDistanceFigure } from "@/lib/format/units";
+import { getDistanceFigure, NO_VALUE } from "@/lib/format/units";
 import type { LiveRecording } from "@/lib/recording/state";
 import type { LaySettings } from "@/lib/recording/types";
 import { buildChecklist } from "@/lib/templates/checklist";
@@ -24,7 +24,7 @@ function LayLive({ live, settings: { targets } }: LayLiveProps): ReactElement {
   const layers = useLayLayers(live);
   const { markers, distanceM, distanceSinceMarkerM } = live;
   const sinceMarker =
-    markers.length > 0 ? getDistanceFigure(distanceSinceMarkerM, units) : { value: "–" };
+    markers.length > 0 ? getDistanceFigure(distanceSinceMarkerM, units) : { value: NO_VALUE };
   return (
     <LiveLayout
       title="Laying"

@@ -6,6 +6,7 @@ import { RecordLoader } from "@/components/RecordLoader";
 import { Screen } from "@/components/Screen";
 import { Section } from "@/components/Section";
 import { MarkerList } from "@/components/tracks/MarkerList";
+import { StartNote } from "@/components/tracks/StartNote";
 import { StartWalkButton } from "@/components/tracks/StartWalkButton";
 import { TrackFigures } from "@/components/tracks/TrackFigures";
 import { TrackHeading } from "@/components/tracks/TrackHeading";
@@ -31,7 +32,7 @@ function TrackDetail({ track }: { track: Track }): ReactElement {
       <TrackMap track={track} />
       <TrackHeading track={track} />
       <TrackFigures track={track} isWalked={Boolean(walks.data?.length)} />
-      {track.startNote && <Notice icon="map-pin" title="At the start" message={track.startNote} />}
+      <StartNote text={track.startNote} />
       <TrackShortcuts track={track} />
       {track.hidden && (
         <Notice
