@@ -10,8 +10,8 @@ import type { Track, Walk } from "@/lib/domain/records";
 import { getTrimmableRange } from "@/lib/result/trimRange";
 import { discardWalk } from "@/lib/storage/walks";
 
-import { ActionSheet, type SheetAction } from "../ActionSheet";
-import type { SheetProps } from "../Sheet";
+import { ActionSheet, type SheetAction } from "@/components/ActionSheet";
+import type { SheetProps } from "@/components/Sheet";
 import { MoveWalkSheet } from "./MoveWalkSheet";
 
 interface WalkMenuProps extends Pick<SheetProps, "isOpen" | "onClose"> {
