@@ -26,7 +26,7 @@ export const CARD_SIZE = { width: 360, height: 450 };
 export const IMAGE_SIZE = { width: 1080, height: 1350 };
 
 /** The brand and the legend cover the top of the map. */
-const MAP_INSETS = { top: 28, bottom: 0 };
+const MAP_INSETS = { top: 42, bottom: 0 };
 
 /** More do not fit beside the brand. */
 const MAX_LEGEND_ITEM_COUNT = 3;
