@@ -4,7 +4,12 @@ import { useUnits } from "@/hooks/useUnits";
 import { formatCount } from "@/lib/format/labels";
 import { formatDuration } from "@/lib/format/time";
 import { describeTrim } from "@/lib/result/descriptions";
-import { describeWalkGaps, getMissedStartS, hasUsableFixes } from "@/lib/result/recordingFaults";
+import {
+  describeWalkGaps,
+  getMissedEndS,
+  getMissedStartS,
+  hasUsableFixes,
+} from "@/lib/result/recordingFaults";
 import { getTrimmableRange } from "@/lib/result/trimRange";
 
 import { Notice } from "@/components/Notice";
@@ -41,10 +46,11 @@ function TrimNotice({ walk, analysis, editing }: ResultProps): ReactElement | nu
 
 /** Names what the recording, rather than the dog, did to the figures. */
 export function RecordingNotices(result: ResultProps): ReactElement {
-  const { walk, analysis } = result;
+  const { track, walk, analysis } = result;
   const { walkGaps, trailGaps } = analysis;
   const units = useUnits();
-  const missedStartS = getMissedStartS(analysis, walk.trim?.start ?? walk.start);
+  const missedStartS = getMissedStartS(analysis, walk);
+  const missedEndS = getMissedEndS(analysis, walk, track.lengthM);
   if (!hasUsableFixes(analysis)) {
     return (
       <Notice
@@ -63,6 +69,13 @@ export function RecordingNotices(result: ResultProps): ReactElement {
           tone="warning"
           title="No GPS at the start"
           message={`The first position came after ${formatDuration(missedStartS)}. The dog may have held more than the figures show.`}
+        />
+      )}
+      {missedEndS !== null && (
+        <Notice
+          tone="warning"
+          title="No GPS at the end"
+          message={`The last position came ${formatDuration(missedEndS)} before you stopped. The dog may have held more than the figures show.`}
         />
       )}
       {walkGaps.length > 0 && (

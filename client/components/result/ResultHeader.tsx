@@ -7,7 +7,7 @@ import { TRACK_TYPE_LABELS } from "@/lib/format/labels";
 import { formatDateTime } from "@/lib/format/time";
 import { NO_VALUE } from "@/lib/format/units";
 import { countWorkedMarkers } from "@/lib/result/markerStatus";
-import { hasUsableFixes } from "@/lib/result/recordingFaults";
+import { getMissedEndS, getMissedStartS, hasUsableFixes } from "@/lib/result/recordingFaults";
 
 import { AppText } from "@/components/AppText";
 import { Badge } from "@/components/Badge";
@@ -29,7 +29,10 @@ export function ResultHeader({
   subtitle,
 }: ResultHeaderProps): ReactElement {
   const isScored = hasUsableFixes(analysis);
-  const hasGaps = analysis.walkGaps.length > 0;
+  const hasGaps =
+    analysis.walkGaps.length > 0 ||
+    getMissedStartS(analysis, walk) !== null ||
+    getMissedEndS(analysis, walk, track.lengthM) !== null;
   const { workedCount, expectedCount } = countWorkedMarkers(analysis, walk);
   const worked = { value: String(workedCount), unit: `of ${expectedCount}` };
   return (

@@ -5,7 +5,7 @@ import type { Marker, MarkerVerdict, Metrics, Track, Walk } from "@/lib/domain/r
 export type TrackInput = Pick<Track, "path" | "markers" | "laidStart">;
 
 /** The fields of a walk that the analysis reads. */
-export type WalkInput = Pick<Walk, "path" | "start" | "end" | "corridorM" | "lineLengthM"> &
+export type WalkInput = Pick<Walk, "path" | "start" | "corridorM" | "lineLengthM"> &
   Partial<Pick<Walk, "trim" | "relaidAt" | "walkWeather">>;
 
 /** Relative to the direction in which the trail was laid. */

@@ -24,7 +24,9 @@ interface Evaluation {
   metrics: Metrics;
 }
 
-function getDurationS({ start, end, trim }: WalkInput): number {
+/** Up to the last fix, like every other figure. */
+function getDurationS({ start, path, trim }: WalkInput): number {
+  const end = path.at(-1)?.t ?? start;
   const durationMs = Math.min(end, trim?.end ?? end) - Math.max(start, trim?.start ?? start);
   return Math.max(Math.round(durationMs / MS_PER_SECOND), 0);
 }

@@ -1,6 +1,7 @@
 import { buildPath } from "@/lib/analysis/path";
 import { scoreWalk } from "@/lib/analysis/walkAnalysis";
 import type { EpochMs } from "@/lib/domain/geometry";
+import { MAX_RECORDING_MS } from "@/lib/domain/limits";
 import type { Track, Walk } from "@/lib/domain/records";
 import { type AccountDatabase, runInTransaction } from "@/lib/storage/database";
 import { requireRecord } from "@/lib/storage/errors";
@@ -15,8 +16,9 @@ function buildWalk(data: RecordingData, settings: WalkSettings, track: Track, no
   const { kind, units, ...walkFields } = settings;
   const fixes = data.fixes.filter((fix) => !stop || fix.t <= stop.t);
   const path = buildPath(fixes, start);
-  // Not the time of the stop, which after an interruption can be hours later.
-  const end = path.at(-1)?.t ?? start;
+  const lastFixTime = path.at(-1)?.t ?? start;
+  // An end after the last fix tells the result that the signal was lost and never returned.
+  const end = stop?.reason === "user" ? Math.min(stop.t, start + MAX_RECORDING_MS) : lastFixTime;
   const scoredFields = { ...walkFields, start, end, path, trim: null, walkWeather: null };
   return {
     ...scoredFields,
@@ -28,7 +30,7 @@ function buildWalk(data: RecordingData, settings: WalkSettings, track: Track, no
     outcome: null,
     notes: null,
     shared: true,
-    events: data.events.map((event) => ({ ...event, t: Math.min(event.t, end) })),
+    events: data.events.map((event) => ({ ...event, t: Math.min(event.t, lastFixTime) })),
     markerOverrides: {},
     ageingWeather: null,
     createdAt: now,

@@ -114,7 +114,10 @@ export class Recorder {
     return this.queue.run(async () => {
       const { session } = this;
       if (session && !session.recording.stop) {
-        const t = Math.max(this.services.clock.now(), session.fixLog.newestTime);
+        const { newestTime } = session.fixLog;
+        // An interrupted recording ended with its last fix, which can be hours ago.
+        const { isInterrupted } = this.store.getState();
+        const t = isInterrupted ? newestTime : Math.max(this.services.clock.now(), newestTime);
         session.update({ stop: { t, reason: "user" } });
       }
       await this.reconcileState();

@@ -1,7 +1,7 @@
 import { analyzeWalk } from "@/lib/analysis/walkAnalysis";
 
 import { buildDog, buildTrack, buildWalk, DEFAULT_STEPS } from "../../../dev/fixtures/records";
-import { describeWalkGaps, getMissedStartS, hasGapOnLeg } from "./recordingFaults";
+import { describeWalkGaps, getMissedEndS, getMissedStartS, hasGapOnLeg } from "./recordingFaults";
 
 const track = buildTrack();
 const walk = buildWalk(track, buildDog(), {
@@ -19,9 +19,21 @@ test("only the leg with the gap is flagged", () => {
 
 test("a first fix 40 m along the trail is a missed start", () => {
   const lateAnalysis = analyzeWalk(track, { ...walk, path: walk.path.slice(20) });
-  expect(getMissedStartS(lateAnalysis, walk.start)).toBe(40);
+  expect(getMissedStartS(lateAnalysis, walk)).toBe(40);
 });
 
 test("a late first fix at the trail's start misses nothing", () => {
-  expect(getMissedStartS(analysis, walk.start - 60_000)).toBeNull();
+  expect(getMissedStartS(analysis, { ...walk, start: walk.start - 60_000 })).toBeNull();
+});
+
+test("a last fix 60 s before the stop and short of the trail's end is a missed end", () => {
+  const path = walk.path.slice(0, 15);
+  const shortAnalysis = analyzeWalk(track, { ...walk, path });
+  expect(
+    getMissedEndS(shortAnalysis, { ...walk, end: path.at(-1)!.t + 60_000 }, track.lengthM),
+  ).toBe(60);
+});
+
+test("a signal that is lost at the trail's end misses nothing", () => {
+  expect(getMissedEndS(analysis, { ...walk, end: walk.end + 60_000 }, track.lengthM)).toBeNull();
 });

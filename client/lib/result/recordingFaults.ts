@@ -1,27 +1,41 @@
 import { getSampleAtTime } from "@/lib/analysis/cursor";
 import { MAX_FIX_INTERVAL_MS } from "@/lib/analysis/gaps";
 import type { Gap, Leg, WalkAnalysis } from "@/lib/analysis/types";
-import type { EpochMs } from "@/lib/domain/geometry";
-import type { Units } from "@/lib/domain/records";
+import type { Units, WalkSummary } from "@/lib/domain/records";
 import { MS_PER_SECOND } from "@/lib/domain/time";
 import { formatDuration } from "@/lib/format/time";
 import { formatShortDistance } from "@/lib/format/units";
 
 export type SampledWalk = Pick<WalkAnalysis, "samples" | "walkGaps">;
 
+type WalkTimes = Pick<WalkSummary, "start" | "end" | "trim">;
+
 /** Whether there is enough of a recording to judge the dog by. */
 export function hasUsableFixes({ samples }: Pick<WalkAnalysis, "samples">): boolean {
   return samples.length > 1;
 }
 
-/** The seconds without a fix after `start`, or null if they cost the walk none of the trail. */
+/** The seconds without a fix at the start of `walk`, or null if they cost the walk none of the trail. */
 export function getMissedStartS(
   { samples, corridorM }: Pick<WalkAnalysis, "samples" | "corridorM">,
-  start: EpochMs,
+  walk: WalkTimes,
 ): number | null {
+  const start = walk.trim?.start ?? walk.start;
   const first = samples.at(0);
   if (!first || first.t - start <= MAX_FIX_INTERVAL_MS) return null;
   return first.trailDistanceM > corridorM ? (first.t - start) / MS_PER_SECOND : null;
+}
+
+/** The seconds without a fix at the end of `walk`, or null if they cost the walk none of the trail. */
+export function getMissedEndS(
+  { samples, corridorM }: Pick<WalkAnalysis, "samples" | "corridorM">,
+  walk: WalkTimes,
+  trailLengthM: number,
+): number | null {
+  const end = walk.trim?.end ?? walk.end;
+  const last = samples.at(-1);
+  if (!last || end - last.t <= MAX_FIX_INTERVAL_MS) return null;
+  return trailLengthM - last.trailDistanceM > corridorM ? (end - last.t) / MS_PER_SECOND : null;
 }
 
 function getGapTrailDistancesM(gap: Gap, { samples }: SampledWalk): number[] {
