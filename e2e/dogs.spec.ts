@@ -4,11 +4,8 @@ import { MS_PER_DAY } from "@/lib/domain/time";
 
 import { buildDog, buildTrack, buildWalk } from "../dev/fixtures/records";
 import { expect, test } from "./harness/fixtures";
-import { addDog, getDogCard, openDog, openDogsTab, prepareDogPhoto } from "./steps/dogs";
-
-async function pressButton(page: Page, name: string): Promise<void> {
-  await page.getByRole("button", { name, exact: true }).click();
-}
+import { openTab, pressButton } from "./steps/controls";
+import { addDog, getDogCard, openDog, prepareDogPhoto } from "./steps/dogs";
 
 async function expectFigures(page: Page, labels: string[]): Promise<void> {
   for (const name of labels) {
@@ -56,7 +53,7 @@ test("acceptance 12: each dog's statistics count only its own walk", async ({ op
 });
 
 test("a double tap on Save adds one dog with all its details", async ({ phone: { page } }) => {
-  await openDogsTab(page);
+  await openTab(page, "Dogs");
   await pressButton(page, "Add a dog");
   await page.getByRole("textbox", { name: "Name" }).fill("  Tøyen ");
   await page.getByRole("textbox", { name: "Breed" }).fill("Dachshund");
@@ -65,7 +62,7 @@ test("a double tap on Save adds one dog with all its details", async ({ phone: {
   await page.getByRole("radio", { name: "On a line" }).click();
   await page.getByRole("button", { name: "Save" }).dblclick();
 
-  await openDogsTab(page);
+  await openTab(page, "Dogs");
   await expect(getDogCard(page, "Tøyen")).toContainText(/Dachshund · \d+\syears/);
   await openDog(page, "Tøyen");
   await pressButton(page, "Edit dog");
@@ -95,7 +92,7 @@ test("a photo picked offline reaches a second phone after reconnecting", async (
 
 test("a removed photo leaves the profile", async ({ phone }) => {
   const { page } = phone;
-  await openDogsTab(page);
+  await openTab(page, "Dogs");
   await pressButton(page, "Add a dog");
   await prepareDogPhoto(phone);
   await pressButton(page, "Add photo");

@@ -4,15 +4,9 @@ import { buildDog, buildTrack, buildWalk } from "../dev/fixtures/records";
 import { makeFriends } from "./harness/accounts";
 import { expect, test } from "./harness/fixtures";
 import type { OpenPhone, Phone } from "./harness/phone";
+import { openTab, pressButton } from "./steps/controls";
 import { closeWalk, expectResultScreen } from "./steps/result";
-import {
-  getPostCard,
-  getTrailLines,
-  openTab,
-  pressButton,
-  readQrPayload,
-  scanPayload,
-} from "./steps/social";
+import { getPostCard, getTrailLines, readQrPayload, scanPayload } from "./steps/social";
 import { chooseTrackAction, openTrack } from "./steps/tracks";
 
 function buildWalkRecords(state: "review" | "closed") {

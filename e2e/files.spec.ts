@@ -9,6 +9,7 @@ import { createRoute, toCoordinate } from "../dev/fixtures/routes";
 import { callApi } from "./harness/accounts";
 import { expect, test } from "./harness/fixtures";
 import type { Phone } from "./harness/phone";
+import { pressButton, readFigure } from "./steps/controls";
 import { openDog } from "./steps/dogs";
 import {
   chooseNewestWalkAction,
@@ -16,7 +17,7 @@ import {
   openDataExport,
   waitForSharedFile,
 } from "./steps/files";
-import { closeWalk, expectResultScreen, readFigure } from "./steps/result";
+import { closeWalk, expectResultScreen } from "./steps/result";
 import { chooseTrackAction, openTrack } from "./steps/tracks";
 
 const LAID_START = Math.floor((Date.now() - 2 * MS_PER_DAY) / 1000) * 1000;
@@ -45,7 +46,7 @@ async function importLargeFile({ page }: Phone) {
     },
     { head, track, tail },
   );
-  await page.getByRole("button", { name: "Import", exact: true }).click();
+  await pressButton(page, "Import");
   await page.getByRole("dialog").getByRole("button", { name: "Import file" }).click();
 }
 

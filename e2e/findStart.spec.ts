@@ -1,6 +1,7 @@
 import { buildTrack } from "../dev/fixtures/records";
 import { createRoute } from "../dev/fixtures/routes";
 import { expect, test } from "./harness/fixtures";
+import { pressButton } from "./steps/controls";
 import { openStartFinder } from "./steps/tracks";
 
 const HIDDEN_TRACK = { name: "Ridge", hidden: true, startNote: "Orange tape" };
@@ -21,6 +22,6 @@ test("location stops when the start finder closes", async ({ openPhone }) => {
   const countWatchers = async () => (await device.getState()).positionWatcherCount;
   await openStartFinder(page, "Ridge");
   await expect.poll(countWatchers).toBe(1);
-  await page.getByRole("button", { name: "Back", exact: true }).click();
+  await pressButton(page, "Back");
   await expect.poll(countWatchers).toBe(0);
 });

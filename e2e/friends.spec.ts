@@ -1,6 +1,7 @@
 import { buildDog, buildTrack, buildWalk } from "../dev/fixtures/records";
 import { callApi, createAccount, makeFriends } from "./harness/accounts";
 import { expect, test } from "./harness/fixtures";
+import { openTab, pressButton } from "./steps/controls";
 import { waitForSharedFile } from "./steps/files";
 import {
   decodeQrImage,
@@ -8,8 +9,6 @@ import {
   getFriendTrackCard,
   getPostCard,
   openFriendTracks,
-  openTab,
-  pressButton,
   scanPayload,
   sendFriendRequest,
 } from "./steps/social";

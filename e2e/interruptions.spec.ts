@@ -3,16 +3,10 @@ import type { Page } from "@playwright/test";
 import { buildDog, buildTrack, buildWalk } from "../dev/fixtures/records";
 import { expect, test } from "./harness/fixtures";
 import type { Phone } from "./harness/phone";
+import { getButton, pressButton, readFigure } from "./steps/controls";
 import { openDog } from "./steps/dogs";
-import {
-  getButton,
-  layLegs,
-  openLaySetup,
-  openPhoneAtTrack,
-  startLaying,
-  startWalk,
-} from "./steps/recording";
-import { chooseWalkAction, readFigure } from "./steps/result";
+import { layLegs, openLaySetup, openPhoneAtTrack, startLaying, startWalk } from "./steps/recording";
+import { chooseWalkAction } from "./steps/result";
 import { chooseTrackAction, openTrack } from "./steps/tracks";
 
 /** Leaves a 100 m trail with one marker on the live screen. */
@@ -51,9 +45,9 @@ test("a double tap on Start walk stops at the walk setup", async ({ openPhone })
 test("a lay's trim and end marker survive a kill on the summary", async ({ phone }) => {
   const { page } = phone;
   await layShortTrail(phone);
-  await getButton(page, "Finish").click();
-  await getButton(page, "Trim").click();
-  for (let count = 0; count < 3; count++) await getButton(page, "Decrease end").click();
+  await pressButton(page, "Finish");
+  await pressButton(page, "Trim");
+  for (let count = 0; count < 3; count++) await pressButton(page, "Decrease end");
   await page.getByRole("switch", { name: "Add an end marker" }).click();
   const lengthM = await readFigure(page, "Length");
 
@@ -67,12 +61,12 @@ test("starting a walk leads back to a lay that is not saved", async ({ openPhone
   const phone = await openPhone({ records: { tracks: [buildTrack({ name: "Ridge" })] } });
   const { page } = phone;
   await layShortTrail(phone);
-  await getButton(page, "Finish").click();
-  await getButton(page, "Back").click();
+  await pressButton(page, "Finish");
+  await pressButton(page, "Back");
   await openTrack(page, "Ridge");
 
-  await getButton(page, "Start walk").click();
-  await getButton(page, "Back to the new trail").click();
+  await pressButton(page, "Start walk");
+  await pressButton(page, "Back to the new trail");
 
   await expect(getButton(page, "Save trail")).toBeVisible();
 });
@@ -90,20 +84,20 @@ test("a trail's reminder is cancelled when its walk starts", async ({ openPhone 
 test("a trail that is being walked leads back to the walk", async ({ openPhone }) => {
   const phone = await openPhoneAtTrack(openPhone);
   await startWalk(phone);
-  await getButton(phone.page, "Back").click();
+  await pressButton(phone.page, "Back");
 
-  await getButton(phone.page, "Back to the walk").click();
+  await pressButton(phone.page, "Back to the walk");
 
   await expect(getButton(phone.page, "Hold to stop")).toBeVisible();
 });
 
 test("a dog that is added from the walk setup is chosen", async ({ openPhone }) => {
   const { page } = await openPhoneAtTrack(openPhone);
-  await getButton(page, "Start walk").click();
+  await pressButton(page, "Start walk");
 
-  await getButton(page, "Add a dog").click();
+  await pressButton(page, "Add a dog");
   await page.getByRole("textbox", { name: "Name" }).fill("Rex");
-  await getButton(page, "Save").click();
+  await pressButton(page, "Save");
 
   await expect(page.getByRole("radio", { name: "Rex" })).toBeChecked();
 });
@@ -127,7 +121,7 @@ test("a result whose trail was deleted from it says so", async ({ openPhone }) =
   await chooseWalkAction(page, "Open trail");
 
   await chooseTrackAction(page, "Delete");
-  await getButton(page, "Delete trail").click();
+  await pressButton(page, "Delete trail");
 
   await expect(page.getByText("This walk is gone")).toBeVisible();
 });

@@ -2,15 +2,8 @@ import { MS_PER_SECOND } from "@/lib/domain/time";
 
 import { buildDog } from "../dev/fixtures/records";
 import { expect, test } from "./harness/fixtures";
-import {
-  getButton,
-  holdButton,
-  layLegs,
-  layTrail,
-  openLaySetup,
-  startLaying,
-} from "./steps/recording";
-import { readFigure } from "./steps/result";
+import { getButton, holdButton, pressButton, readFigure } from "./steps/controls";
+import { layLegs, layTrail, openLaySetup, startLaying } from "./steps/recording";
 
 test("acceptance 2: a 200 m drag trail is saved with its 3 markers in order", async ({ phone }) => {
   const { page } = phone;
@@ -20,7 +13,7 @@ test("acceptance 2: a 200 m drag trail is saved with its 3 markers in order", as
   await expect(page.getByText("Drag trail").filter({ visible: true })).toBeVisible();
   expect(await readFigure(page, "Length")).toBeCloseTo(200, -1);
   await expect(page.getByText(/^\d\. /)).toHaveText(["1. Blood", "2. Corner", "3. Wound bed"]);
-  await getButton(page, "Back").click();
+  await pressButton(page, "Back");
   await expect(page.getByRole("tab", { name: "Tracks" })).toBeVisible();
 });
 
@@ -29,13 +22,13 @@ test("acceptance 3: a 30 m trail cannot be saved, and can be discarded", async (
   await openLaySetup(page);
   await startLaying(phone);
   await layLegs(phone, [{ to: [0, 30], marker: "wound" }]);
-  await getButton(page, "Finish").click();
+  await pressButton(page, "Finish");
 
   await expect(page.getByText(/A trail must be at least 50\sm long/)).toBeVisible();
   await expect(getButton(page, "Save trail")).toBeDisabled();
 
-  await getButton(page, "Discard trail").click();
-  await getButton(page, "Discard").click();
+  await pressButton(page, "Discard trail");
+  await pressButton(page, "Discard");
   await expect(page.getByText("No trails yet")).toBeVisible();
   expect(await device.getState()).toMatchObject({ positionWatcherCount: 0, isKeepingAwake: false });
 });
@@ -51,7 +44,7 @@ test("a template presets the trail and counts towards its targets", async ({ ope
   await page.getByRole("button", { name: "Blodspor, open class" }).click();
   await expect(page.getByLabel("Blood used")).toHaveValue("300");
   await expect(page.getByLabel("Target age")).toHaveValue("12");
-  await getButton(page, "Decrease corners").click();
+  await pressButton(page, "Decrease corners");
   await page.getByRole("radio", { name: "Bella" }).click();
 
   await startLaying(phone);
@@ -60,8 +53,8 @@ test("a template presets the trail and counts towards its targets", async ({ ope
     /200\/600\sm1\/3 corners.*1\/1 bed/,
   );
 
-  await getButton(page, "Finish").click();
-  await getButton(page, "Save trail").click();
+  await pressButton(page, "Finish");
+  await pressButton(page, "Save trail");
   await expect(page.getByText("Blodspor, open class", { exact: true })).toBeVisible();
   await expect(page.getByText("For Bella").filter({ visible: true })).toBeVisible();
   await expect.poll(async () => (await device.getState()).scheduledNotifications).toHaveLength(1);
@@ -72,17 +65,17 @@ test("a killed app reopens on the lay, with its route and markers", async ({ pho
   await openLaySetup(page);
   await startLaying(phone);
   await layLegs(phone, [{ to: [0, 60], marker: "blood" }]);
-  await getButton(page, "Add a note").click();
+  await pressButton(page, "Add a note");
   await page.getByRole("textbox", { name: "Note" }).fill(" On the rock ");
-  await getButton(page, "Done").click();
+  await pressButton(page, "Done");
 
   await phone.restart();
   await expect(page.getByRole("heading", { name: "Unfinished trail" })).toBeVisible();
-  await getButton(page, "Continue").click();
+  await pressButton(page, "Continue");
   await expect(getButton(page, "Corner")).toBeVisible();
   await layLegs(phone, [{ to: [0, 100], marker: "wound" }], [0, 60]);
-  await getButton(page, "Finish").click();
-  await getButton(page, "Save trail").click();
+  await pressButton(page, "Finish");
+  await pressButton(page, "Save trail");
 
   await expect(getButton(page, "Start walk")).toBeVisible();
   expect(await readFigure(page, "Length")).toBeCloseTo(100, -1);
@@ -95,14 +88,14 @@ test("under the touch lock, only a long press places a marker", async ({ phone }
   await openLaySetup(page);
   await startLaying(phone);
   await layLegs(phone, [{ to: [0, 20] }]);
-  await getButton(page, "Lock the screen").click();
+  await pressButton(page, "Lock the screen");
 
-  await getButton(page, "Blood").click();
+  await pressButton(page, "Blood");
   await holdButton(page, "Corner", page.getByText("1. Corner"));
   await expect(getButton(page, "Finish")).toBeHidden();
 
   await holdButton(page, "Hold to unlock", getButton(page, "Finish"));
-  await getButton(page, "Undo last marker").click();
+  await pressButton(page, "Undo last marker");
   await expect(page.getByText("No markers yet")).toBeVisible();
 });
 
@@ -127,12 +120,12 @@ test("a trail is trimmed and given an end marker before it is saved", async ({ p
   await openLaySetup(page);
   await startLaying(phone);
   await layLegs(phone, [{ to: [0, 40], marker: "blood" }, { to: [0, 100] }]);
-  await getButton(page, "Finish").click();
+  await pressButton(page, "Finish");
 
-  await getButton(page, "Trim").click();
-  for (let count = 0; count < 4; count++) await getButton(page, "Decrease end").click();
+  await pressButton(page, "Trim");
+  for (let count = 0; count < 4; count++) await pressButton(page, "Decrease end");
   await page.getByRole("switch", { name: "Add an end marker" }).click();
-  await getButton(page, "Save trail").click();
+  await pressButton(page, "Save trail");
 
   await expect(getButton(page, "Start walk")).toBeVisible();
   expect(await readFigure(page, "Length")).toBeCloseTo(82, -1);
@@ -144,10 +137,10 @@ test("notes typed on the summary survive leaving it", async ({ phone }) => {
   await openLaySetup(page);
   await startLaying(phone);
   await layLegs(phone, [{ to: [0, 60], marker: "wound" }]);
-  await getButton(page, "Finish").click();
+  await pressButton(page, "Finish");
   await page.getByLabel("Start note").fill("Orange tape");
 
-  await getButton(page, "Back").click();
+  await pressButton(page, "Back");
   await page.getByRole("button", { name: "Trail not saved yet" }).click();
 
   await expect(page.getByLabel("Start note")).toHaveValue("Orange tape");
@@ -159,9 +152,9 @@ test("refused location is explained, with a link to the settings", async ({ open
   });
   const { page, device } = phone;
   await openLaySetup(page);
-  await getButton(page, "Start laying").click();
+  await pressButton(page, "Start laying");
 
-  await getButton(page, "Open settings").click();
+  await pressButton(page, "Open settings");
   expect(await device.getState()).toMatchObject({ settingsOpenCount: 1, positionWatcherCount: 0 });
 
   await device.configure({ foregroundAccess: "granted", isPrecise: false });

@@ -7,13 +7,12 @@ import { buildDog, buildTrack, buildWalk, DEFAULT_STEPS } from "../dev/fixtures/
 import { createStray, type RouteStep } from "../dev/fixtures/routes";
 import { expect, test } from "./harness/fixtures";
 import type { OpenPhone, Phone } from "./harness/phone";
+import { dragAcross, pressButton, readFigure } from "./steps/controls";
 import {
   chooseWalkAction,
   closeWalk,
-  dragAcross,
   expectResultScreen,
   openWalkInReview,
-  readFigure,
   showSegment,
   writeNotes,
 } from "./steps/result";
@@ -103,7 +102,7 @@ test("notes that could not be saved are kept, and Back asks first", async ({ ope
   await phone.device.configure({ isDiskFull: true });
   await writeNotes(page, "Worth keeping");
 
-  await page.getByRole("button", { name: "Back", exact: true }).click();
+  await pressButton(page, "Back");
   await page.getByRole("button", { name: "Keep editing" }).click();
   await page.getByRole("button", { name: /^Add notes/ }).click();
 
@@ -227,7 +226,7 @@ test("a walk in review can be moved to another dog", async ({ openPhone }) => {
 
   await chooseWalkAction(page, "Move to another dog");
   await page.getByRole("dialog").getByRole("button", { name: "Rex" }).click();
-  await page.getByRole("button", { name: "Back", exact: true }).click();
+  await pressButton(page, "Back");
 
   await expect(page.getByRole("button", { name: /^Rex on Spruce ridge/ })).toBeVisible();
 });

@@ -5,9 +5,9 @@ import { createRoute } from "../dev/fixtures/routes";
 import { callApi, makeFriends } from "./harness/accounts";
 import { expect, test } from "./harness/fixtures";
 import type { OpenPhone } from "./harness/phone";
+import { openTab, pressButton, readFigure } from "./steps/controls";
 import { waitForSharedFile } from "./steps/files";
 import { startWalk, stopWalk, walkTrail } from "./steps/recording";
-import { readFigure } from "./steps/result";
 import {
   createShareCode,
   createShareCodeByApi,
@@ -17,8 +17,6 @@ import {
   getTrailLines,
   importCode,
   openFriendTracks,
-  openTab,
-  pressButton,
   readQrPayload,
 } from "./steps/social";
 import { openTrack } from "./steps/tracks";

@@ -4,9 +4,10 @@ import { readSignInCode } from "./harness/accounts";
 import { expect, test } from "./harness/fixtures";
 import type { Phone } from "./harness/phone";
 import { enterCode, signIn } from "./steps/auth";
-import { addDog, getDogCard, openDogsTab } from "./steps/dogs";
+import { openTab, readFigure } from "./steps/controls";
+import { addDog, getDogCard } from "./steps/dogs";
 import { layTrail, walkTrail } from "./steps/recording";
-import { closeWalk, readFigure } from "./steps/result";
+import { closeWalk } from "./steps/result";
 import { expireToken, openSettingsRow, refusePushes, waitForBackup } from "./steps/settings";
 import { openTrack } from "./steps/tracks";
 
@@ -34,7 +35,7 @@ test("a day offline reaches a second device after reconnecting", async ({ openPh
   test.slow();
   const first = await openPhone({ device: { isOffline: true } });
   await addDog(first.page, "Bella");
-  await first.page.getByRole("tab", { name: "Tracks" }).click();
+  await openTab(first.page, "Tracks");
   await layTrail(first, { name: "No signal" });
   await expect(first.page.getByText("Saved on this phone")).toBeVisible();
   await first.device.advanceClock(20 * MS_PER_HOUR);
@@ -51,7 +52,7 @@ test("a day offline reaches a second device after reconnecting", async ({ openPh
 
 test("an edit appears on another open device by itself", async ({ phone, openPhone }) => {
   const second = await openPhone({ account: phone.account });
-  await openDogsTab(second.page);
+  await openTab(second.page, "Dogs");
   await addDog(phone.page, "Rex");
   await expect(getDogCard(second.page, "Rex")).toBeVisible();
 });

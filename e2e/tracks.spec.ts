@@ -1,6 +1,7 @@
 import { MS_PER_HOUR } from "@/lib/domain/time";
 import { buildDog, buildTrack, buildWalk } from "../dev/fixtures/records";
 import { expect, test } from "./harness/fixtures";
+import { pressButton } from "./steps/controls";
 import { chooseTrackAction, openTrack } from "./steps/tracks";
 
 test("acceptance 1: a fresh account shows the empty Tracks tab", async ({ phone }) => {
@@ -38,7 +39,7 @@ test("a renamed trail shows its new name in the list", async ({ openPhone }) => 
   await chooseTrackAction(page, "Edit");
   await page.getByLabel("Trail name").fill("  Østre myr 🦌 ");
   await page.getByRole("button", { name: "Save" }).click();
-  await page.getByRole("button", { name: "Back", exact: true }).click();
+  await pressButton(page, "Back");
   await expect(page.getByRole("button", { name: "Østre myr 🦌 Blood trail" })).toBeVisible();
 });
 
@@ -47,7 +48,7 @@ test("leaving an edited trail asks first and keeps the text", async ({ openPhone
   await openTrack(page, "Ridge");
   await chooseTrackAction(page, "Edit");
   await page.getByLabel("Notes").fill("Wet moss");
-  await page.getByRole("button", { name: "Back", exact: true }).click();
+  await pressButton(page, "Back");
   await page.getByRole("button", { name: "Keep editing" }).click();
   await expect(page.getByLabel("Notes")).toHaveValue("Wet moss");
 });

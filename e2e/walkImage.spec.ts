@@ -1,5 +1,6 @@
 import { buildLog } from "../dev/fixtures/records";
 import { expect, test } from "./harness/fixtures";
+import { pressButton } from "./steps/controls";
 import { chooseNewestWalkAction, waitForSharedFile } from "./steps/files";
 
 const PNG_WIDTH_OFFSET = 16;
@@ -9,7 +10,7 @@ test("a walk is shared as a 1080 × 1350 image with the network off", async ({ o
   const records = buildLog();
   const phone = await openPhone({ records, device: { isOffline: true } });
   await chooseNewestWalkAction(phone.page, records.tracks[0].name, "Share image");
-  await phone.page.getByRole("button", { name: "Share", exact: true }).click();
+  await pressButton(phone.page, "Share");
 
   const { uri, mimeType } = await waitForSharedFile(phone);
   const png = Buffer.from(await phone.device.readFile(uri));

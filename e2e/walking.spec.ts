@@ -9,8 +9,9 @@ import { createRoute, createStray } from "../dev/fixtures/routes";
 import { callApi } from "./harness/accounts";
 import { expect, test } from "./harness/fixtures";
 import type { Phone } from "./harness/phone";
-import { getButton, openPhoneAtTrack, startWalk, stopWalk, walkTrail } from "./steps/recording";
-import { expectResultScreen, readFigure } from "./steps/result";
+import { getButton, pressButton, readFigure } from "./steps/controls";
+import { openPhoneAtTrack, startWalk, stopWalk, walkTrail } from "./steps/recording";
+import { expectResultScreen } from "./steps/result";
 
 async function getSyncedWalk({ account }: Phone) {
   const listWalks = async () => (await callApi(account, "GET", "/sync")).walks;
@@ -49,7 +50,7 @@ test("acceptance 5: a walk exactly on the trail holds it", async ({ openPhone })
 
   expect(await readFigure(phone.page, "Held")).toBeGreaterThanOrEqual(95);
   expect(await readFigure(phone.page, "Excursions")).toBe(0);
-  await getButton(phone.page, "Back").click();
+  await pressButton(phone.page, "Back");
   await expect(getButton(phone.page, "Start walk")).toBeVisible();
 });
 
@@ -66,7 +67,7 @@ test("acceptance 6: straying 30 m once is one excursion", async ({ openPhone }) 
 test("acceptance 7: auto-end at the last marker opens the result", async ({ openPhone }) => {
   const phone = await openPhoneAtTrack(openPhone);
   await startWalk(phone, { autoEnd: true, isVoiceOn: true });
-  await getButton(phone.page, "Lock the screen").click();
+  await pressButton(phone.page, "Lock the screen");
 
   await phone.device.followRoute(createRoute(DEFAULT_STEPS));
 
@@ -100,8 +101,8 @@ test("showing a hidden trail during the walk asks first and is noted", async ({ 
   await startWalk(phone);
   await phone.device.followRoute(createRoute([{ to: [0, 59] }]));
 
-  await getButton(page, "Show").click();
-  await getButton(page, "Show trail").click();
+  await pressButton(page, "Show");
+  await pressButton(page, "Show trail");
   await expect.poll(async () => (await readMap(phone)).trailLineCount).toBe(1);
 
   await stopWalk(page);
@@ -114,9 +115,9 @@ test("a tap on Stop does nothing, and the handler's buttons are kept", async ({ 
   await startWalk(phone);
   await phone.device.followRoute(createRoute([{ to: [0, 60] }]));
 
-  await getButton(page, "Hold to stop").click();
-  await getButton(page, "Dog indicated").click();
-  await getButton(page, "Put back on").click();
+  await pressButton(page, "Hold to stop");
+  await pressButton(page, "Dog indicated");
+  await pressButton(page, "Put back on");
   await stopWalk(page);
 
   const { events } = await getSyncedWalk(phone);
@@ -130,7 +131,7 @@ test("a killed app reopens on the walk, which can be finished", async ({ openPho
 
   await phone.restart();
   await expect(phone.page.getByRole("heading", { name: "Unfinished walk" })).toBeVisible();
-  await getButton(phone.page, "Finish").click();
+  await pressButton(phone.page, "Finish");
 
   await expectResultScreen(phone.page);
   expect(await readFigure(phone.page, "Held")).toBe(100);
@@ -161,13 +162,13 @@ test("Walk setup asks about the line and an old trail before it starts", async (
   const dogs = [buildDog({ lineLengthM: null })];
   const phone = await openPhoneAtTrack(openPhone, { laidStart }, { dogs });
   const { page } = phone;
-  await getButton(page, "Start walk").click();
+  await pressButton(page, "Start walk");
 
-  await getButton(page, "Start").click();
+  await pressButton(page, "Start");
   await expect(page.getByText("Say whether the trail was laid again.")).toBeVisible();
   await page.getByRole("radio", { name: "On a line" }).click();
   await page.getByRole("radio", { name: "Laid again" }).click();
-  await getButton(page, "Start").click();
+  await pressButton(page, "Start");
   await stopWalk(page);
 
   expect(await getSyncedWalk(phone)).toMatchObject({

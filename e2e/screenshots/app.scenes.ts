@@ -1,6 +1,7 @@
 import { buildDog, buildTrack } from "../../dev/fixtures/records";
 import { expect, test } from "../harness/fixtures";
-import { getButton, startWalk } from "../steps/recording";
+import { getButton, pressButton } from "../steps/controls";
+import { startWalk } from "../steps/recording";
 import { openTrack } from "../steps/tracks";
 
 test("a screen that crashes leaves the recording running", async ({ openPhone, capture }) => {
@@ -13,12 +14,12 @@ test("a screen that crashes leaves the recording running", async ({ openPhone, c
   const { page, device } = phone;
   await openTrack(page, "Ridge");
   await startWalk(phone);
-  await getButton(page, "Back").click();
-  await getButton(page, "Find the start").click();
+  await pressButton(page, "Back");
+  await pressButton(page, "Find the start");
 
   await expect(page.getByText("This screen stopped working")).toBeVisible();
   expect((await device.getState()).isBackgroundUpdating).toBe(true);
   await capture(phone, "crash");
-  await getButton(page, "Back to the app").click();
+  await pressButton(page, "Back to the app");
   await expect(getButton(page, "Hold to stop")).toBeVisible();
 });

@@ -2,8 +2,8 @@ import type { Page } from "@playwright/test";
 
 import { buildDog, buildLog, buildTrack, buildWalk } from "../../dev/fixtures/records";
 import { expect, test } from "../harness/fixtures";
-import { openDog, openDogsTab, prepareDogPhoto } from "../steps/dogs";
-import { getButton } from "../steps/recording";
+import { openTab, pressButton } from "../steps/controls";
+import { openDog, prepareDogPhoto } from "../steps/dogs";
 import { chooseWalkAction } from "../steps/result";
 import { chooseTrackAction } from "../steps/tracks";
 
@@ -13,7 +13,7 @@ async function scrollToHeading(page: Page, name: string): Promise<void> {
 
 test("first dog", async ({ phone, capture }) => {
   const { page } = phone;
-  await openDogsTab(page);
+  await openTab(page, "Dogs");
   await expect(page.getByText("No dogs yet")).toBeVisible();
   await capture(phone, "list-empty");
 
@@ -38,7 +38,7 @@ test("one walk, long names and an archived dog", async ({ openPhone, capture }) 
   const dogs = [dog, buildDog({ name: "Old Rex", archived: true })];
   const phone = await openPhone({ units: "mi", records: { dogs, tracks: [track], walks: [walk] } });
   const { page } = phone;
-  await openDogsTab(page);
+  await openTab(page, "Dogs");
   await expect(page.getByText("Old Rex")).toBeVisible();
   await capture(phone, "list-long-name");
 
@@ -53,12 +53,12 @@ test("progress after the only walk is deleted", async ({ openPhone, capture }) =
   const phone = await openPhone({ records: buildLog() });
   const { page } = phone;
   await openDog(page, "Bella");
-  await getButton(page, "See all").click();
+  await pressButton(page, "See all");
   await page.getByRole("button", { name: /^Oldest trail/ }).click();
   await chooseWalkAction(page, "Open trail");
   await chooseTrackAction(page, "Delete");
-  await getButton(page, "Delete trail").click();
-  await getButton(page, "Go back").click();
+  await pressButton(page, "Delete trail");
+  await pressButton(page, "Go back");
   await expect(page.getByText("No closed walks yet")).toBeVisible();
   await capture(phone, "progress-empty");
 });
@@ -88,7 +88,7 @@ test("demo season", async ({ phone, capture }) => {
   await scrollToHeading(page, "Best finds");
   await capture(phone, "progress-best-finds");
 
-  await page.getByRole("button", { name: "Back", exact: true }).click();
-  await page.getByRole("button", { name: "Back", exact: true }).click();
+  await pressButton(page, "Back");
+  await pressButton(page, "Back");
   await capture(phone, "list");
 });

@@ -3,8 +3,8 @@ import { MS_PER_DAY, MS_PER_SECOND } from "@/lib/domain/time";
 import { buildDog } from "../../dev/fixtures/records";
 import { createRoute, type RouteStep } from "../../dev/fixtures/routes";
 import { expect, test } from "../harness/fixtures";
+import { getButton, pressButton } from "../steps/controls";
 import {
-  getButton,
   type LayLeg,
   layLegs,
   openLaySetup,
@@ -46,11 +46,11 @@ test("laying by a template", async ({ openPhone, capture }) => {
   await startLaying(phone);
   await layLegs(phone, LEGS);
   await capture(phone, "lay-live-template");
-  await getButton(page, "Finish").click();
+  await pressButton(page, "Finish");
   await expect(getButton(page, "Save trail")).toBeVisible();
   await capture(phone, "lay-summary");
-  await getButton(page, "Trim").click();
-  for (let count = 0; count < 4; count++) await getButton(page, "Decrease end").click();
+  await pressButton(page, "Trim");
+  for (let count = 0; count < 4; count++) await pressButton(page, "Decrease end");
   await capture(phone, "lay-summary-trim");
 });
 
@@ -61,19 +61,19 @@ test("laying", async ({ phone, capture }) => {
   await capture(phone, "lay-live-waiting");
 
   await layLegs(phone, [{ to: [0, 30] }]);
-  await getButton(page, "Finish").click();
+  await pressButton(page, "Finish");
   await expect(page.getByText("Too short to save")).toBeVisible();
   await capture(phone, "lay-summary-too-short");
 
-  await getButton(page, "Continue laying").click();
+  await pressButton(page, "Continue laying");
   await expect(getButton(page, "Finish")).toBeVisible();
   await layLegs(phone, LEGS, [0, 30]);
   await capture(phone, "lay-live");
-  await getButton(page, "Add a note").click();
+  await pressButton(page, "Add a note");
   await page.getByRole("textbox", { name: "Note" }).fill("Turns at the fallen birch");
   await capture(phone, "lay-marker-note");
-  await getButton(page, "Done").click();
-  await getButton(page, "Lock the screen").click();
+  await pressButton(page, "Done");
+  await pressButton(page, "Lock the screen");
   await capture(phone, "lay-live-locked");
 });
 
@@ -92,7 +92,7 @@ test("an interrupted lay", async ({ phone, capture }) => {
   await phone.restart();
   await expect(getButton(page, "Continue")).toBeVisible();
   await capture(phone, "recovery");
-  await getButton(page, "Back").click();
+  await pressButton(page, "Back");
   await capture(phone, "banner");
   await getButton(page, "Lay a trail").first().click();
   await expect(page.getByText("One recording at a time")).toBeVisible();
@@ -114,7 +114,7 @@ test("walking", async ({ openPhone, capture }) => {
     { dogs: [dog, buildDog({ name: "Rex" })] },
   );
   const { page, device } = phone;
-  await getButton(page, "Start walk").click();
+  await pressButton(page, "Start walk");
   await expect(page.getByText("GPS waiting")).toBeVisible();
   await device.followRoute(STANDING);
   await capture(phone, "walk-setup");
@@ -123,10 +123,10 @@ test("walking", async ({ openPhone, capture }) => {
   await page.getByText("counted from this time").scrollIntoViewIfNeeded();
   await capture(phone, "walk-setup-options");
 
-  await getButton(page, "Start").click();
+  await pressButton(page, "Start");
   await expect(getButton(page, "Hold to stop")).toBeVisible();
   await device.followRoute(createRoute(WALK_STEPS, { noiseM: 1 }));
-  await getButton(page, "Dog indicated").click();
+  await pressButton(page, "Dog indicated");
   await capture(phone, "walk-live");
   await device.configure({ isDiskFull: true });
   await device.followRoute(createRoute([{ to: [32, 119] }], { from: [26, 118] }));
@@ -150,7 +150,7 @@ test("walking blind with the screen on", async ({ openPhone, capture }) => {
   await startWalk(phone);
   await phone.device.followRoute(createRoute([{ to: [4, 20] }, { to: [-3, 38] }]));
   await capture(phone, "walk-live-hidden");
-  await getButton(phone.page, "Lock the screen").click();
+  await pressButton(phone.page, "Lock the screen");
   await capture(phone, "walk-live-locked");
 });
 
@@ -163,7 +163,7 @@ test("walking an old trail with no dog", async ({ openPhone, capture }) => {
     },
     { dogs: [], device: { backgroundAccess: "undetermined" } },
   );
-  await getButton(phone.page, "Start walk").click();
+  await pressButton(phone.page, "Start walk");
   await expect(phone.page.getByText("Who is walking it?")).toBeVisible();
   await capture(phone, "walk-setup-first-use");
 });

@@ -5,13 +5,8 @@ import type { Track, Walk } from "@/lib/domain/records";
 import { MS_PER_HOUR, MS_PER_SECOND } from "@/lib/domain/time";
 
 import { expect, test } from "../harness/fixtures";
-import {
-  chooseWalkAction,
-  closeWalk,
-  dragAcross,
-  openWalkInReview,
-  showSegment,
-} from "../steps/result";
+import { dragAcross } from "../steps/controls";
+import { chooseWalkAction, closeWalk, openWalkInReview, showSegment } from "../steps/result";
 
 const WALK_START = Date.now() - 2 * MS_PER_HOUR;
 const LAID_START = WALK_START - 20 * MS_PER_HOUR;

@@ -2,6 +2,7 @@ import { buildLog } from "../../dev/fixtures/records";
 import { createPullPage } from "../../dev/sync/fakeSyncServer";
 import { expect, test } from "../harness/fixtures";
 import { API_URL } from "../harness/servers";
+import { pressButton } from "../steps/controls";
 import {
   confirmDialog,
   expireToken,
@@ -20,12 +21,12 @@ test("settings when all is backed up", async ({ openPhone, capture }) => {
   await openSettingsRow(page, "Edit profile");
   await expect(page.getByRole("textbox", { name: "Display name" })).toBeVisible();
   await capture(phone, "profile");
-  await page.getByRole("button", { name: "Back", exact: true }).click();
+  await pressButton(page, "Back");
 
   await openSettingsRow(page, "Backup");
   await expect(page.getByRole("heading", { name: "Backed up" })).toBeVisible();
   await capture(phone, "backup");
-  await page.getByRole("button", { name: "Back", exact: true }).click();
+  await pressButton(page, "Back");
 
   await openSettingsRow(page, "Delete account");
   await expect(page.getByText("1 trail, 1 walk")).toBeVisible();
@@ -50,7 +51,7 @@ test("settings offline with long names", async ({ openPhone, capture }) => {
   await openSettingsRow(page, "Backup");
   await expect(page.getByText(/^Walk on/)).toBeVisible();
   await capture(phone, "backup-offline");
-  await page.getByRole("button", { name: "Back", exact: true }).click();
+  await pressButton(page, "Back");
 
   await openSettingsRow(page, "Delete account");
   await page.getByRole("button", { name: "Delete my account" }).click();

@@ -3,6 +3,7 @@ import { MS_PER_HOUR } from "@/lib/domain/time";
 import { buildDog, buildTrack, buildWalk, buildWeather } from "../../dev/fixtures/records";
 import { callApi, createAccount, makeFriends } from "../harness/accounts";
 import { expect, test } from "../harness/fixtures";
+import { openTab, pressButton } from "../steps/controls";
 import { expectResultScreen } from "../steps/result";
 import {
   getFriendRow,
@@ -10,8 +11,6 @@ import {
   getPostCard,
   importCode,
   openFriendTracks,
-  openTab,
-  pressButton,
   scanPayload,
 } from "../steps/social";
 import { openTrack } from "../steps/tracks";

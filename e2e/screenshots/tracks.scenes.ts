@@ -2,6 +2,7 @@ import { MS_PER_HOUR } from "@/lib/domain/time";
 import { buildDog, buildTrack, buildWalk, buildWeather } from "../../dev/fixtures/records";
 import { createRoute } from "../../dev/fixtures/routes";
 import { expect, test } from "../harness/fixtures";
+import { pressButton } from "../steps/controls";
 import { chooseTrackAction, openStartFinder, openTrack } from "../steps/tracks";
 
 const LONG_NAME = "Behind the old sawmill, over the brook and up the north side";
@@ -9,7 +10,7 @@ const LONG_NAME = "Behind the old sawmill, over the brook and up the north side"
 test("first use", async ({ phone, capture }) => {
   await expect(phone.page.getByText("No trails yet")).toBeVisible();
   await capture(phone, "empty");
-  await phone.page.getByRole("button", { name: "Import", exact: true }).click();
+  await pressButton(phone.page, "Import");
   await expect(phone.page.getByRole("button", { name: "Import file" })).toBeVisible();
   await capture(phone, "import-sheet");
 });

@@ -4,6 +4,7 @@ import { buildDog, buildTrack, buildWalk, type MarkerPlan } from "../../dev/fixt
 import { createRoute, createStray, type RouteStep } from "../../dev/fixtures/routes";
 import { expect, test } from "../harness/fixtures";
 import type { Phone } from "../harness/phone";
+import { openTab } from "../steps/controls";
 import { openDog, prepareDogPhoto } from "../steps/dogs";
 import { chooseNewestWalkAction } from "../steps/files";
 
@@ -64,7 +65,7 @@ async function addPhoto(phone: Phone, dogName: string) {
   await page.getByRole("button", { name: "Save" }).click();
   await expect(page.getByRole("img", { name: `Photo of ${dogName}` })).toBeVisible();
   await page.getByRole("button", { name: "Back" }).click();
-  await page.getByRole("tab", { name: "Tracks" }).click();
+  await openTab(page, "Tracks");
 }
 
 test("comparison", async ({ openPhone, capture }) => {

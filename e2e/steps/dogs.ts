@@ -1,10 +1,7 @@
 import { expect, type Locator, type Page } from "@playwright/test";
 
 import type { Phone } from "../harness/phone";
-
-export async function openDogsTab(page: Page): Promise<void> {
-  await page.getByRole("tab", { name: "Dogs" }).click();
-}
+import { openTab } from "./controls";
 
 export function getDogCard(page: Page, name: string): Locator {
   return page.getByRole("button", { name }).filter({ hasText: "Walks" });
@@ -12,7 +9,7 @@ export function getDogCard(page: Page, name: string): Locator {
 
 /** Starts on any tab and ends on the Dogs tab. */
 export async function addDog(page: Page, name: string): Promise<void> {
-  await openDogsTab(page);
+  await openTab(page, "Dogs");
   await page.getByRole("button", { name: "Add a dog" }).click();
   await page.getByRole("textbox", { name: "Name" }).fill(name);
   await page.getByRole("button", { name: "Save" }).click();
@@ -21,7 +18,7 @@ export async function addDog(page: Page, name: string): Promise<void> {
 
 /** Starts on any tab and ends on the dog's detail screen. */
 export async function openDog(page: Page, name: string): Promise<void> {
-  await openDogsTab(page);
+  await openTab(page, "Dogs");
   await getDogCard(page, name).click();
   await expect(page.getByRole("heading", { name, exact: true })).toBeVisible();
 }

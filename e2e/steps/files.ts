@@ -1,13 +1,14 @@
 import { expect, type Page } from "@playwright/test";
 
 import type { Phone } from "../harness/phone";
+import { openTab, pressButton } from "./controls";
 import { chooseWalkAction, expectResultScreen } from "./result";
 import { openTrack } from "./tracks";
 
 /** Picks a file with `content` from the Tracks tab. */
 export async function importFile({ page, device }: Phone, content: string, name = "track.gpx") {
   await device.addFile(name, content);
-  await page.getByRole("button", { name: "Import", exact: true }).click();
+  await pressButton(page, "Import");
   await page.getByRole("dialog").getByRole("button", { name: "Import file" }).click();
 }
 
@@ -19,7 +20,7 @@ export async function waitForSharedFile({ device }: Phone) {
 }
 
 export async function openDataExport(page: Page) {
-  await page.getByRole("tab", { name: "Settings" }).click();
+  await openTab(page, "Settings");
   await page.getByRole("button", { name: "Export my data" }).click();
 }
 

@@ -1,4 +1,4 @@
-import { expect, type Locator, type Page } from "@playwright/test";
+import { expect, type Page } from "@playwright/test";
 
 import type { Dog, MarkerKind, TrackType } from "@/lib/domain/records";
 import { MS_PER_HOUR } from "@/lib/domain/time";
@@ -7,6 +7,7 @@ import { MARKER_KIND_LABELS, TRACK_TYPE_LABELS } from "@/lib/format/labels";
 import { buildDog, buildTrack } from "../../dev/fixtures/records";
 import { createRoute, type Offset, type RouteStep } from "../../dev/fixtures/routes";
 import type { OpenPhone, Phone, PhoneOptions } from "../harness/phone";
+import { getButton, holdButton, pressButton } from "./controls";
 import { openTrack } from "./tracks";
 
 /** A straight stretch, with the marker that is placed at its end. */
@@ -36,18 +37,6 @@ const DEFAULT_LEGS: LayLeg[] = [
   { to: [80, 120], marker: "wound" },
 ];
 
-export function getButton(page: Page, name: string): Locator {
-  return page.getByRole("button", { name, exact: true }).filter({ visible: true });
-}
-
-/** Keeps the button `name` pressed until `result` is visible. */
-export async function holdButton(page: Page, name: string, result: Locator): Promise<void> {
-  await getButton(page, name).hover();
-  await page.mouse.down();
-  await expect(result).toBeVisible();
-  await page.mouse.up();
-}
-
 /** From the Tracks tab to the lay setup. */
 export async function openLaySetup(page: Page): Promise<void> {
   await getButton(page, "Lay a trail").first().click();
@@ -56,7 +45,7 @@ export async function openLaySetup(page: Page): Promise<void> {
 
 /** From the lay setup to the live screen, with location updates running. */
 export async function startLaying({ page, device }: Phone): Promise<void> {
-  await getButton(page, "Start laying").click();
+  await pressButton(page, "Start laying");
   await expect(getButton(page, "Finish")).toBeVisible();
   await expect.poll(async () => (await device.getState()).isKeepingAwake).toBe(true);
 }
@@ -83,21 +72,21 @@ export async function layTrail(phone: Phone, options: LayOptions = {}): Promise<
     await page.getByRole("radio", { name: TRACK_TYPE_LABELS[options.type] }).click();
   await startLaying(phone);
   await layLegs(phone, options.legs);
-  await getButton(page, "Finish").click();
+  await pressButton(page, "Finish");
   if (options.isHidden) await page.getByRole("switch", { name: "Hide the trail" }).click();
-  await getButton(page, "Save trail").click();
+  await pressButton(page, "Save trail");
   await expect(getButton(page, "Start walk")).toBeVisible();
 }
 
 /** From Track detail to the live walk, with the phone on the dog. The account must have a dog. */
 export async function startWalk({ page, device }: Phone, options: WalkOptions = {}): Promise<void> {
-  await getButton(page, "Start walk").click();
+  await pressButton(page, "Start walk");
   if (options.dogName) await page.getByRole("radio", { name: options.dogName }).click();
   await page.getByRole("radio", { name: "Phone is with the dog" }).click();
   await page.getByRole("radio", { name: "No, same scent" }).click();
   await page.getByRole("switch", { name: "Speak the distance" }).setChecked(!!options.isVoiceOn);
   await page.getByRole("switch", { name: "End automatically" }).setChecked(!!options.autoEnd);
-  await getButton(page, "Start").click();
+  await pressButton(page, "Start");
   await expect(getButton(page, "Hold to stop")).toBeVisible();
   await expect
     .poll(async () => {

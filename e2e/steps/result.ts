@@ -1,4 +1,4 @@
-import { expect, type Locator, type Page } from "@playwright/test";
+import { expect, type Page } from "@playwright/test";
 
 interface Closure {
   outcome?: "Found" | "Not found" | "Broken off";
@@ -8,16 +8,6 @@ interface Closure {
 
 export async function expectResultScreen(page: Page) {
   await expect(page.getByRole("tablist", { name: "Result sections" })).toBeVisible();
-}
-
-/** The number in a figure. "Walked" and "Time" are on the Overview; "Time" is in seconds. */
-export async function readFigure(page: Page, label: string) {
-  const figure = page.getByRole("group", { name: new RegExp(`^${label}: `) });
-  const text = (await figure.getAttribute("aria-label"))!.slice(label.length + 2);
-  return text
-    .replaceAll(",", "")
-    .split(":")
-    .reduce((total, part) => total * 60 + parseFloat(part), 0);
 }
 
 export async function showSegment(page: Page, name: string) {
@@ -54,14 +44,4 @@ export async function openWalkInReview(page: Page) {
     .first()
     .click();
   await expectResultScreen(page);
-}
-
-/** Drags horizontally between two fractions of `target`'s width. */
-export async function dragAcross(page: Page, target: Locator, from: number, to: number) {
-  await target.hover();
-  const { x, y, width, height } = (await target.boundingBox())!;
-  await page.mouse.move(x + width * from, y + height / 2);
-  await page.mouse.down();
-  await page.mouse.move(x + width * to, y + height / 2, { steps: 8 });
-  await page.mouse.up();
 }

@@ -3,9 +3,10 @@ import { expect, type Page } from "@playwright/test";
 import { callApi } from "../harness/accounts";
 import type { Phone } from "../harness/phone";
 import { API_URL } from "../harness/servers";
+import { openTab } from "./controls";
 
 export async function openSettings(page: Page): Promise<void> {
-  await page.getByRole("tab", { name: "Settings" }).click();
+  await openTab(page, "Settings");
 }
 
 /** Starts on any tab. `name` is the start of the row's text. */

@@ -9,16 +9,9 @@ import type { Account } from "../../dev/fixtures/accounts";
 import { callApi } from "../harness/accounts";
 import type { Phone } from "../harness/phone";
 import { waitForStableRendering } from "../harness/rendering";
+import { openTab, pressButton } from "./controls";
 
 const FORMATTED_CODE = /^[A-Z2-9]{4}-[A-Z2-9]{4}$/;
-
-export async function openTab(page: Page, name: string): Promise<void> {
-  await page.getByRole("tab", { name }).click();
-}
-
-export async function pressButton(page: Page, name: string): Promise<void> {
-  await page.getByRole("button", { name, exact: true }).click();
-}
 
 export async function decodeQrImage(page: Page, png: Uint8Array): Promise<string | undefined> {
   await page.addScriptTag({ path: require.resolve("jsqr") });
