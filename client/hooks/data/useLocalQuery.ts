@@ -13,7 +13,6 @@ import type { Page, PageCursor } from "@/lib/storage/paging";
 export type LocalPagesResult<Item> = UseInfiniteQueryResult<Item[]> & { loadMore(): void };
 
 const LOCAL_QUERY_OPTIONS = {
-  networkMode: "always",
   retry: false,
   // Writes invalidate these queries, so time alone never makes them stale.
   staleTime: Infinity,
