@@ -4,9 +4,6 @@ import { StyleSheet, View, type ViewProps } from "react-native";
 import { FLOATING_SHADOW, RADIUS, SPACING } from "@/constants/theme";
 import { useTheme } from "@/contexts/ThemeContext";
 
-/** Text that floats on a map grows less than body text, so that the map stays visible. */
-export const MAX_MAP_TEXT_SCALE = 1.15;
-
 /** A small panel that floats on a map. */
 export function MapChip({ style, ...viewProps }: ViewProps): ReactElement {
   const { colors } = useTheme();

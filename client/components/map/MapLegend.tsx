@@ -5,9 +5,10 @@ import Svg from "react-native-svg";
 import { SPACING } from "@/constants/theme";
 
 import { AppText } from "@/components/AppText";
+import { MAX_TEXT_SCALE } from "@/constants/textScale";
 import { CasedPath } from "./CasedPath";
 import { useLineStyles } from "./lineStyles";
-import { MapChip, MAX_MAP_TEXT_SCALE } from "./MapChip";
+import { MapChip } from "./MapChip";
 import type { MapLineKind } from "./types";
 
 export interface LegendItem {
@@ -34,7 +35,7 @@ export function MapLegend({ items }: MapLegendProps): ReactElement {
           <AppText
             variant="captionStrong"
             numberOfLines={1}
-            maxFontSizeMultiplier={MAX_MAP_TEXT_SCALE}
+            maxFontSizeMultiplier={MAX_TEXT_SCALE.tight}
             style={styles.label}
           >
             {label}

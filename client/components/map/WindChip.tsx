@@ -7,7 +7,8 @@ import { formatWindSpeed } from "@/lib/format/units";
 
 import { AppText } from "@/components/AppText";
 import { Icon } from "@/components/icons/Icon";
-import { MapChip, MAX_MAP_TEXT_SCALE } from "./MapChip";
+import { MAX_TEXT_SCALE } from "@/constants/textScale";
+import { MapChip } from "./MapChip";
 
 interface WindChipProps {
   wind: Pick<Weather, "windMs" | "windDirDeg">;
@@ -29,10 +30,10 @@ export function WindChip({ wind, units }: WindChipProps): ReactElement {
       <AppText
         variant="caption"
         color="textSecondary"
-        maxFontSizeMultiplier={MAX_MAP_TEXT_SCALE}
+        maxFontSizeMultiplier={MAX_TEXT_SCALE.tight}
         style={styles.label}
       >
-        <AppText variant="captionStrong" maxFontSizeMultiplier={MAX_MAP_TEXT_SCALE}>
+        <AppText variant="captionStrong" maxFontSizeMultiplier={MAX_TEXT_SCALE.tight}>
           {speed}
         </AppText>{" "}
         weather-model wind

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
+import { MAX_TEXT_SCALE } from "@/constants/textScale";
 
 import { FLOATING_SHADOW, RADIUS, SIZE, SPACING } from "@/constants/theme";
 import { useTheme } from "@/contexts/ThemeContext";
@@ -10,7 +11,6 @@ import { formatStopwatch } from "@/lib/format/time";
 
 import { AppText } from "../AppText";
 import { IconButton } from "../IconButton";
-import { MAX_MAP_TEXT_SCALE } from "../map/MapChip";
 import { Touchable } from "../Touchable";
 import { TimeBar, type TimeSpan } from "./TimeBar";
 import type { ResultProps } from "./types";
@@ -72,12 +72,16 @@ export function ReplayBar({
       <View style={styles.times}>
         <AppText
           variant="smallStrong"
-          maxFontSizeMultiplier={MAX_MAP_TEXT_SCALE}
+          maxFontSizeMultiplier={MAX_TEXT_SCALE.tight}
           style={styles.time}
         >
           {formatStopwatch(elapsedS)}
         </AppText>
-        <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_MAP_TEXT_SCALE}>
+        <AppText
+          variant="caption"
+          color="textSecondary"
+          maxFontSizeMultiplier={MAX_TEXT_SCALE.tight}
+        >
           of {formatStopwatch(durationS)}
         </AppText>
       </View>
@@ -86,7 +90,7 @@ export function ReplayBar({
         onPress={cycleSpeed}
         style={[styles.speed, { backgroundColor: colors.raised }]}
       >
-        <AppText variant="captionStrong" maxFontSizeMultiplier={MAX_MAP_TEXT_SCALE}>
+        <AppText variant="captionStrong" maxFontSizeMultiplier={MAX_TEXT_SCALE.tight}>
           {speed}×
         </AppText>
       </Touchable>
