@@ -5,7 +5,7 @@ import { Button } from "@/components/Button";
 import { createTrackLayers, fitLayers, mergeLayers } from "@/components/map/layers";
 import { TrailMap } from "@/components/map/TrailMap";
 import type { MapLayers } from "@/components/map/types";
-import { TrimSlider } from "@/components/result/TrimSlider";
+import { TrimSlider } from "@/components/TrimSlider";
 import { RADIUS } from "@/constants/theme";
 import type { LayDraftEditor } from "@/hooks/recording/useLayDraft";
 import { useUnits } from "@/hooks/useUnits";

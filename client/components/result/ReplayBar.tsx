@@ -12,7 +12,7 @@ import { formatStopwatch } from "@/lib/format/time";
 import { AppText } from "../AppText";
 import { IconButton } from "../IconButton";
 import { Touchable } from "../Touchable";
-import { TimeBar, type TimeSpan } from "./TimeBar";
+import { TimeBar, type TimeSpan } from "@/components/TimeBar";
 import type { ResultProps } from "./types";
 
 export const REPLAY_BAR_HEIGHT = SIZE.target + 2 * SPACING.xs;

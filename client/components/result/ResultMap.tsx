@@ -16,7 +16,7 @@ import { WindChip } from "@/components/map/WindChip";
 import { REPLAY_BAR_HEIGHT, ReplayBar } from "./ReplayBar";
 import { listLegendItems } from "./resultLayers";
 import type { ExcursionSelection, ResultProps } from "./types";
-import { useResultLayers } from "./useResultLayers";
+import { useResultLayers } from "@/hooks/result/useResultLayers";
 
 interface ResultMapProps extends ResultProps, ExcursionSelection {
   /** The height at the bottom that the panel or the home indicator covers. */

@@ -20,7 +20,7 @@ import { Button } from "../Button";
 import { Screen } from "../Screen";
 import { ResultFigures } from "./ResultFigures";
 import { TrimMap } from "./TrimMap";
-import { TrimSlider } from "./TrimSlider";
+import { TrimSlider } from "@/components/TrimSlider";
 
 interface TrimEditorProps {
   track: Track;

@@ -7,8 +7,8 @@ import { MS_PER_SECOND } from "@/lib/domain/time";
 import { formatStopwatch } from "@/lib/format/time";
 import { MIN_TRIMMED_MS, moveTrimEdge } from "@/lib/result/trimRange";
 
-import { AppText } from "@/components/AppText";
-import { Stepper } from "@/components/Stepper";
+import { AppText } from "./AppText";
+import { Stepper } from "./Stepper";
 import { TimeBar } from "./TimeBar";
 
 interface TrimSliderProps {

@@ -6,8 +6,8 @@ import type { Excursion } from "@/lib/analysis/types";
 
 import { fitLayers, mergeLayers } from "@/components/map/layers";
 import type { MapCamera, MapLayers, MapLine } from "@/components/map/types";
-import { createAnnotationPins, createOverlayLayers } from "./resultLayers";
-import type { ResultProps } from "./types";
+import { createAnnotationPins, createOverlayLayers } from "@/components/result/resultLayers";
+import type { ResultProps } from "@/components/result/types";
 
 interface ResultLayers {
   layers: MapLayers;
