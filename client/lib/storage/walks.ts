@@ -1,4 +1,5 @@
 import { eq, getTableColumns } from "drizzle-orm";
+import { trimPath } from "@/lib/analysis/path";
 
 import { decodePath, encodePath } from "@/lib/domain/pathCodec";
 import type { Outcome, Walk } from "@/lib/domain/records";
@@ -77,10 +78,8 @@ export function closeWalk(
     outcome: update.outcome,
     state: "closed",
   };
-  const { trim } = walk;
-  if (trim) {
-    const path = walk.path.filter((point) => point.t >= trim.start && point.t <= trim.end);
-    fields.recording = encodeRecording({ ...walk, path });
+  if (walk.trim) {
+    fields.recording = encodeRecording({ ...walk, path: trimPath(walk.path, walk.trim) });
   }
   commitEdit(database, { kind: "walk.update", recordId: walkId, fields });
 }

@@ -13,7 +13,7 @@ function getOrderingKey({ kind, recordId }: ChangeHeader): string {
   return kind === "dog.photo" ? `${recordId}.photo` : recordId;
 }
 
-function isCreate({ kind }: ChangeHeader): boolean {
+export function isCreate({ kind }: ChangeHeader): boolean {
   return kind.endsWith(".create");
 }
 

@@ -10,7 +10,7 @@ import {
 } from "@/lib/storage/outbox";
 import { advancePullCursor } from "@/lib/storage/pullState";
 
-import { selectBatch } from "./batch";
+import { isCreate, selectBatch } from "./batch";
 import type { SyncContext } from "./context";
 import { uploadPhoto } from "./photos";
 import { postponeChanges, type Queue, updateEntry } from "./queue";
@@ -64,7 +64,7 @@ function handleRefusal({ database }: SyncContext, queue: Queue, refusal: Refusal
 }
 
 function hasCreate(headers: ChangeHeader[], recordId: string | null): boolean {
-  return headers.some((header) => header.recordId === recordId && header.kind.endsWith(".create"));
+  return headers.some((header) => header.recordId === recordId && isCreate(header));
 }
 
 /**
