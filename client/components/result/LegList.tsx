@@ -10,12 +10,12 @@ import { formatPercent } from "@/lib/format/units";
 import { describeCorner, describeLeg, LEG_WIND_LABELS } from "@/lib/result/descriptions";
 import { hasGapOnLeg } from "@/lib/result/recordingFaults";
 
-import { AppText } from "../AppText";
-import { Badge } from "../Badge";
-import { Icon } from "../icons/Icon";
-import { ListGroup } from "../ListGroup";
-import { ListRow } from "../ListRow";
-import { ProgressBar } from "../ProgressBar";
+import { AppText } from "@/components/AppText";
+import { Badge } from "@/components/Badge";
+import { Icon } from "@/components/icons/Icon";
+import { ListGroup } from "@/components/ListGroup";
+import { ListRow } from "@/components/ListRow";
+import { ProgressBar } from "@/components/ProgressBar";
 import type { ResultProps } from "./types";
 
 interface LegRowProps {

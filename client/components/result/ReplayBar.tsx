@@ -9,9 +9,9 @@ import { usePlayback } from "@/hooks/result/useReplay";
 import { MS_PER_SECOND } from "@/lib/domain/time";
 import { formatStopwatch } from "@/lib/format/time";
 
-import { AppText } from "../AppText";
-import { IconButton } from "../IconButton";
-import { Touchable } from "../Touchable";
+import { AppText } from "@/components/AppText";
+import { IconButton } from "@/components/IconButton";
+import { Touchable } from "@/components/Touchable";
 import { TimeBar, type TimeSpan } from "@/components/TimeBar";
 import type { ResultProps } from "./types";
 

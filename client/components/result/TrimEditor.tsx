@@ -15,9 +15,9 @@ import { isSameRange } from "@/lib/result/trimRange";
 import { rescoreWalk } from "@/lib/result/walkEdits";
 import { updateWalk } from "@/lib/storage/walks";
 
-import { AppText } from "../AppText";
-import { Button } from "../Button";
-import { Screen } from "../Screen";
+import { AppText } from "@/components/AppText";
+import { Button } from "@/components/Button";
+import { Screen } from "@/components/Screen";
 import { ResultFigures } from "./ResultFigures";
 import { TrimMap } from "./TrimMap";
 import { TrimSlider } from "@/components/TrimSlider";
