@@ -75,9 +75,7 @@ export const SPACING = {
   lg: 16,
   xl: 20,
   xxl: 24,
-  section: 32,
   large: 40,
-  huge: 48,
 } as const;
 
 export const RADIUS = { sm: 8, input: 12, md: 16, card: 20, sheet: 28, pill: 999 } as const;

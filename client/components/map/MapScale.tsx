@@ -2,13 +2,13 @@ import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 
+import { AppText } from "@/components/AppText";
 import { getMapColors } from "@/constants/mapColors";
 import { RADIUS, SPACING } from "@/constants/theme";
 import { useTheme } from "@/contexts/ThemeContext";
 import type { Units } from "@/lib/domain/records";
 import { formatShortDistance } from "@/lib/format/units";
 
-import { AppText } from "../AppText";
 import { getGridStepM } from "./grid";
 
 interface MapScaleProps {

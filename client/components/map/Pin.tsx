@@ -5,7 +5,7 @@ import { PIN_COLORS } from "@/constants/mapColors";
 import { MARKER_COLORS } from "@/constants/theme";
 import type { WalkEventKind } from "@/lib/domain/records";
 
-import type { IconName } from "../icons/Icon";
+import type { IconName } from "@/components/icons/Icon";
 import { PinDisc } from "./PinDisc";
 import { PinLabel } from "./PinLabel";
 import { PIN_BOX } from "./pinLayout";

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 
 import { AppText } from "@/components/AppText";
 import { Badge } from "@/components/Badge";
@@ -16,7 +16,7 @@ interface TrackCardProps {
   now: EpochMs;
 }
 
-export function TrackCard({ track, now }: TrackCardProps): ReactElement {
+export const TrackCard = memo(function TrackCard({ track, now }: TrackCardProps): ReactElement {
   const navigation = useNavigation();
   return (
     <ThumbnailCard
@@ -44,4 +44,4 @@ export function TrackCard({ track, now }: TrackCardProps): ReactElement {
       </AppText>
     </ThumbnailCard>
   );
-}
+});

@@ -41,7 +41,7 @@ export function TracksScreen(): ReactElement {
   const ageingTracks = useAgeingTracks().data ?? [];
 
   const isFirstSyncPending = useIsFirstSyncPending();
-  const isSyncing = useSyncStatus((status) => status.isSyncing);
+  const isAwaitingRecords = useSyncStatus((status) => isFirstSyncPending && status.isSyncing);
 
   const isFiltered = Boolean(filter.dogId ?? filter.type);
   const hasTracks = Boolean(useTracks().data?.length);
@@ -56,7 +56,7 @@ export function TracksScreen(): ReactElement {
   } as const;
 
   function renderEmptyList(): ReactElement | null {
-    if (tracks.isPending || (isFirstSyncPending && isSyncing)) return <SkeletonList />;
+    if (tracks.isPending || isAwaitingRecords) return <SkeletonList />;
     if (tracks.isError) return <ErrorState error={tracks.error} onRetry={tracks.refetch} />;
     if (isFiltered && hasTracks) {
       return (
