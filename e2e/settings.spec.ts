@@ -1,8 +1,14 @@
 import { buildDog, buildTrack } from "../dev/fixtures/records";
-import { callApi, readSignInCode } from "./harness/accounts";
+import { callApi, deleteAccount, readSignInCode } from "./harness/accounts";
 import { expect, test } from "./harness/fixtures";
 import { enterCode, signIn, signUp } from "./steps/auth";
-import { confirmDialog, openSettings, openSettingsRow, waitForBackup } from "./steps/settings";
+import {
+  confirmDialog,
+  expireToken,
+  openSettings,
+  openSettingsRow,
+  waitForBackup,
+} from "./steps/settings";
 
 test("the name, units and default corridor reach another device", async ({ phone, openPhone }) => {
   const { page } = phone;
@@ -90,12 +96,12 @@ test("signing out of a deleted account erases its copy", async ({ phone }) => {
   await expect.poll(() => device.listDatabaseNames()).toEqual([]);
 });
 
-test("signing in again after a deletion starts a new account", async ({ phone }) => {
+test("signing in again after an unnoticed deletion starts a new account", async ({ phone }) => {
   const { page, device, account } = phone;
-  await callApi(account, "DELETE", "/me");
-  await phone.seed({ dogs: [buildDog()] });
+  await expireToken(phone);
   await openSettingsRow(page, "Backup");
   await page.getByRole("button", { name: "Sign in again" }).click();
+  await deleteAccount(account);
   await page.getByRole("button", { name: "Send code" }).click();
   await expect(page.getByRole("textbox", { name: "Code" })).toBeVisible();
   await enterCode(page, await readSignInCode(account.email));

@@ -13,6 +13,12 @@ export function createAccount(displayName: string, units?: Units): Promise<Accou
   return server.createAccount(displayName, units);
 }
 
+/** Deletes the account through a session of its own, as another phone would. */
+export async function deleteAccount({ email }: Account): Promise<void> {
+  const { token } = await server.signIn(email);
+  await server.call({ method: "DELETE", path: "/me", token });
+}
+
 /** Waits for a sign-in mail to `email` and returns the newest code. */
 export async function readSignInCode(email: string): Promise<string> {
   const findCode = async (): Promise<string | undefined> =>
