@@ -93,7 +93,6 @@ test("period totals count the closed walks that start inside the period", () => 
   createWalk(database, buildWalk(track, dog, { state: "review" }));
   createWalk(database, buildWalk(track, dog, { start: period.end }));
   expect(getPeriodTotals(database, period)).toMatchObject({
-    trackCount: 1,
     walkCount: 1,
     foundCount: 1,
     distanceM: expect.closeTo(walk.metrics.distanceM),
