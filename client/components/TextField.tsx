@@ -55,6 +55,7 @@ export function TextField({
           style={[
             styles.input,
             inputProps.multiline && styles.multiline,
+            suffix !== undefined && styles.beforeSuffix,
             { color: colors.text },
             style,
           ]}
@@ -87,5 +88,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
     textAlignVertical: "top",
   },
+  beforeSuffix: { paddingRight: SPACING.xs },
   suffix: { paddingRight: SPACING.lg },
 });

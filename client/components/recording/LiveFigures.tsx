@@ -43,7 +43,7 @@ function LiveFigure({ figure, isLarge }: { figure: Figure; isLarge?: boolean }):
         )}
       </AppText>
       <AppText
-        variant="label"
+        variant="captionStrong"
         color="textSecondary"
         numberOfLines={1}
         allowFontScaling={false}
@@ -79,7 +79,7 @@ export function LiveFigures({ live, figure }: LiveFiguresProps): ReactElement {
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: SPACING.sm, marginTop: SPACING.xs },
   largeFigure: { flex: 1 },
-  column: { minWidth: 112, gap: 6, paddingLeft: SPACING.lg, borderLeftWidth: 1 },
+  column: { minWidth: 112, gap: 6, paddingLeft: SPACING.md, borderLeftWidth: 1 },
   // Closes the line spacing, so that a label sits nearer to its own value than to the next.
   label: { marginTop: -3 },
 });

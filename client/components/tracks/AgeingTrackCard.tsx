@@ -25,7 +25,9 @@ interface AgeingTrackCardProps {
   width: number;
 }
 
-const MAP_HEIGHT = 132;
+const MAP_HEIGHT = 116;
+/** Start lies over the card, because a button inside a button is lost to screen readers. */
+const START_BUTTON_WIDTH = 112;
 
 export function AgeingTrackCard({ track, now, width }: AgeingTrackCardProps): ReactElement {
   const { colors } = useTheme();
@@ -51,9 +53,11 @@ export function AgeingTrackCard({ track, now, width }: AgeingTrackCardProps): Re
           </FixedTheme>
         </View>
         <View style={styles.body}>
-          <AppText variant="heading" numberOfLines={1}>
-            {track.name}
-          </AppText>
+          <View style={styles.name}>
+            <AppText variant="heading" numberOfLines={1}>
+              {track.name}
+            </AppText>
+          </View>
           <AppText variant="small" color="textSecondary" numberOfLines={2}>
             {details}
           </AppText>
@@ -80,7 +84,8 @@ const styles = StyleSheet.create({
   card: { borderRadius: RADIUS.card, overflow: "hidden" },
   map: { alignSelf: "stretch", height: MAP_HEIGHT, borderRadius: 0 },
   age: { position: "absolute", top: SPACING.md, left: SPACING.md },
-  start: { position: "absolute", top: MAP_HEIGHT - SIZE.target - SPACING.md, right: SPACING.md },
-  body: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  start: { position: "absolute", top: MAP_HEIGHT + SPACING.sm, right: SPACING.md },
+  name: { justifyContent: "center", height: SIZE.target, marginRight: START_BUTTON_WIDTH },
+  body: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm, paddingBottom: SPACING.md },
   countdown: { padding: SPACING.lg, paddingTop: 0 },
 });

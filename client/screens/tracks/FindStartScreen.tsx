@@ -19,7 +19,7 @@ import { formatDistance } from "@/lib/format/units";
 import { getGuidance, type Guidance } from "@/lib/tracks/guidance";
 import type { ScreenProps } from "@/navigation/types";
 
-const DIAL_SIZE = 260;
+const DIAL_SIZE = 232;
 
 function describeGuidance(guidance: Guidance | null): string {
   if (guidance === null) return "Waiting for your position";
@@ -37,9 +37,10 @@ function StartFinder({ track }: { track: TrackSummary }): ReactElement {
   const guidance = position && getGuidance(position, { lat, lon }, headingDeg);
 
   return (
-    <Screen title="Find the start" headerRight={isAllowed && <GpsPill signal={position} />}>
+    <Screen title="Find the start">
       {problem && <AccessNotice problem={problem} onAllow={request} />}
       <View style={styles.compass}>
+        {isAllowed && <GpsPill signal={position} />}
         <CompassDial headingDeg={headingDeg ?? 0} guidance={guidance} size={DIAL_SIZE} />
         <View accessible style={styles.reading}>
           {guidance && (
