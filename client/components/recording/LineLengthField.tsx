@@ -5,33 +5,44 @@ import { Field } from "@/components/Field";
 import { SegmentedControl } from "@/components/SegmentedControl";
 import { DEFAULT_LINE_LENGTH_M, MAX_LINE_LENGTH_M, MIN_LINE_LENGTH_M } from "@/lib/domain/limits";
 
+export interface LineLengthLabels {
+  label: string;
+  hint?: string;
+  /** `value` says whether there is a line. */
+  options: { value: boolean; label: string }[];
+  describeLength: (distance: string) => string;
+}
+
 interface LineLengthFieldProps {
   /** 0 means that the phone is with the dog; null means not answered. */
   lineLengthM: number | null;
   error?: string;
+  labels?: LineLengthLabels;
   onChange: (lineLengthM: number) => void;
 }
 
-const OPTIONS = [
-  { value: true, label: "On a line" },
-  { value: false, label: "Phone is with the dog" },
-];
+const DEFAULT_LABELS: LineLengthLabels = {
+  label: "How does the dog work?",
+  hint: "On a line you stop behind the dog, and its markers are judged with that in mind.",
+  options: [
+    { value: true, label: "On a line" },
+    { value: false, label: "Phone is with the dog" },
+  ],
+  describeLength: (distance) => `On a line of ${distance}`,
+};
 
 export function LineLengthField({
   lineLengthM,
   error,
+  labels: { label, hint, options, describeLength } = DEFAULT_LABELS,
   onChange,
 }: LineLengthFieldProps): ReactElement {
   const isOnLine = lineLengthM === null ? null : lineLengthM > 0;
   return (
-    <Field
-      label="How does the dog work?"
-      hint="On a line you stop behind the dog, and its markers are judged with that in mind."
-      error={error}
-    >
+    <Field label={label} hint={hint} error={error}>
       <SegmentedControl
-        label="How does the dog work?"
-        options={OPTIONS}
+        label={label}
+        options={options}
         value={isOnLine}
         onChange={(hasLine) => onChange(hasLine ? lineLengthM || DEFAULT_LINE_LENGTH_M : 0)}
       />
@@ -42,7 +53,7 @@ export function LineLengthField({
           minM={MIN_LINE_LENGTH_M}
           maxM={MAX_LINE_LENGTH_M}
           step={1}
-          describe={(distance) => `On a line of ${distance}`}
+          describe={describeLength}
           onChange={onChange}
         />
       ) : null}
