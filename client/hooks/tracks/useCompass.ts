@@ -1,7 +1,7 @@
-import { useIsFocused } from "@react-navigation/native";
-import { useEffect, useState } from "react";
+import { useState } from "react";
 
 import { useServices } from "@/contexts/ServicesContext";
+import { useLocationWatcher } from "@/hooks/useLocationWatcher";
 import type { Fix } from "@/lib/domain/geometry";
 import type { GpsSignal } from "@/lib/recording/gpsQuality";
 
@@ -14,25 +14,18 @@ interface Compass {
 /** Follows the position and heading while the screen is in view. Neither is stored. */
 export function useCompass(isAllowed: boolean): Compass {
   const { location, clock } = useServices();
-  const isActive = useIsFocused() && isAllowed;
   const [position, setPosition] = useState<Compass["position"]>(null);
   const [headingDeg, setHeadingDeg] = useState<number | null>(null);
 
-  useEffect(() => {
-    if (!isActive) return;
-    // A watcher that fails to start leaves its value null, which the screen explains.
-    const watchers = Promise.allSettled([
-      location.watchPosition((fix) => {
-        if (fix.accM >= 0) setPosition({ ...fix, receivedAt: clock.now() });
-      }),
-      location.watchHeading((degrees) => setHeadingDeg(Math.round(degrees))),
-    ]);
-    return () => {
-      void watchers.then((results) => {
-        for (const result of results) if (result.status === "fulfilled") result.value();
-      });
-    };
-  }, [location, clock, isActive]);
+  function handleFix(fix: Fix): void {
+    if (fix.accM >= 0) setPosition({ ...fix, receivedAt: clock.now() });
+  }
+
+  useLocationWatcher(() => location.watchPosition(handleFix), isAllowed);
+  useLocationWatcher(
+    () => location.watchHeading((degrees) => setHeadingDeg(Math.round(degrees))),
+    isAllowed,
+  );
 
   return { position, headingDeg };
 }
